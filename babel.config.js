@@ -1,0 +1,19 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module-resolver',
+      {
+        alias: {
+          '@': './src',
+          '@campus': './campus.config',
+          '@contract': './contract',
+        },
+      },
+    ],
+    // zod 4 uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};

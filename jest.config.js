@@ -1,0 +1,45 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {'\\.ts$': '@swc/jest'},
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  moduleNameMapper: {
+    '^@admin/(.*)$': '<rootDir>/admin/$1',
+    '^@campus$': '<rootDir>/campus.config.ts',
+    '^@contract$': '<rootDir>/contract',
+    '^@functions/(.*)$': '<rootDir>/functions/src/$1',
+  },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/support/app/setUpJest.ts'],
+      modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@react-navigation|@gorhom))',
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: [
+        '<rootDir>/{admin,contract,dev,functions}/**/__tests__/*.test.ts',
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'backend',
+      testMatch: ['<rootDir>/test/{admin,backend,rules}/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+    },
+  ],
+};
