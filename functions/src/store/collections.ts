@@ -1,0 +1,56 @@
+import type {
+  CollectionReference,
+  DocumentData,
+  Firestore,
+} from 'firebase-admin/firestore';
+
+import type {
+  BookingDocument,
+  CheckIn,
+  CourseDocument,
+  CourtDocument,
+  EventDocument,
+  GateDocument,
+  GuestPassDocument,
+  LinkDocument,
+  PersonDocument,
+  PhotoDocument,
+  ScanCountsDocument,
+  ScanDocument,
+  SemesterDocument,
+  TicketDocument,
+  TranscriptDocument,
+} from './documents';
+
+/** Returns every collection of `database`, typed with its stored shape. */
+export const createStore = (database: Firestore) => {
+  const getCollection = <Document extends DocumentData>(name: string) =>
+    database.collection(name) as CollectionReference<Document, Document>;
+
+  return {
+    database,
+
+    // Keyed by person id, which is also the Firebase Auth uid.
+    people: getCollection<PersonDocument>('people'),
+    photos: getCollection<PhotoDocument>('photos'),
+    transcripts: getCollection<TranscriptDocument>('transcripts'),
+    lastScans: getCollection<CheckIn>('lastScans'),
+
+    semesters: getCollection<SemesterDocument>('semesters'),
+    courses: getCollection<CourseDocument>('courses'),
+    links: getCollection<LinkDocument>('links'),
+
+    events: getCollection<EventDocument>('events'),
+    tickets: getCollection<TicketDocument>('tickets'),
+    guestPasses: getCollection<GuestPassDocument>('guestPasses'),
+
+    gates: getCollection<GateDocument>('gates'),
+    scans: getCollection<ScanDocument>('scans'),
+    scanCounts: getCollection<ScanCountsDocument>('scanCounts'),
+
+    courts: getCollection<CourtDocument>('courts'),
+    bookings: getCollection<BookingDocument>('bookings'),
+  };
+};
+
+export type Store = ReturnType<typeof createStore>;

@@ -1,0 +1,4 @@
+export * from './collections';
+export type * from './documents';
+export * from './ids';
+export * from './statuses';
