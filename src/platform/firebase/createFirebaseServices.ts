@@ -1,0 +1,18 @@
+import type {Services} from '@/di';
+
+import type {FirebaseConnection} from './connectFirebase';
+import {createAuthService} from './createAuthService';
+import {createFunctionsService} from './createFunctionsService';
+
+/** Calls `connect` once, on first use, so that a guest never starts Firebase. */
+export const createFirebaseServices = (
+  connect: () => FirebaseConnection,
+): Pick<Services, 'auth' | 'functions'> => {
+  let connection: FirebaseConnection | undefined;
+  const getConnection = () => (connection ??= connect());
+
+  return {
+    auth: createAuthService(() => getConnection().auth),
+    functions: createFunctionsService(getConnection),
+  };
+};
