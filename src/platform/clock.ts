@@ -1,0 +1,6 @@
+import type {Clock} from '@/di';
+
+export const clock: Clock = {
+  getWallTimeMs: () => Date.now(),
+  getMonotonicTimeMs: () => performance.now(),
+};

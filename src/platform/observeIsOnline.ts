@@ -1,0 +1,36 @@
+import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
+
+import type {Observable} from '@/di';
+
+/** Follows the connection for the life of the app. Unknown counts as online. */
+export const observeIsOnline = (): Observable<boolean> => {
+  const listeners = new Set<() => void>();
+  let isOnline = true;
+
+  // The default reachability check polls a Google host, for guests too.
+  NetInfo.configure({reachabilityShouldRun: () => false});
+
+  NetInfo.addEventListener(({isConnected}) => {
+    const wasOnline = isOnline;
+    isOnline = isConnected !== false;
+    if (isOnline !== wasOnline) {
+      listeners.forEach(listener => listener());
+    }
+  });
+
+  // iOS delivers no network events to an app in the background.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      void NetInfo.refresh();
+    }
+  });
+
+  return {
+    getValue: () => isOnline,
+    subscribe: onChange => {
+      listeners.add(onChange);
+      return () => listeners.delete(onChange);
+    },
+  };
+};
