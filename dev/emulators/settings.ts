@@ -1,8 +1,6 @@
-import {demoCampusConfig} from '../campus/config';
-
 export const HOST = '127.0.0.1';
 
-export const PROJECT_ID = demoCampusConfig.firebase.projectId;
+export const PROJECT_ID = 'demo-lanyard';
 
 export const DEV_PORTS = {
   auth: 9099,
