@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {'\\.ts$': '@swc/jest'},
@@ -12,6 +14,9 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The emulators and Chromium need the other half of the cores.
+  maxWorkers: Math.max(2, Math.floor(os.availableParallelism() / 2)),
+  reporters: ['default', '<rootDir>/test/support/jest/TotalsReporter.js'],
   projects: [
     {
       displayName: 'app',
@@ -35,11 +40,16 @@ module.exports = {
       ...nodeProject,
       displayName: 'backend',
       testMatch: ['<rootDir>/test/{admin,backend,rules}/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/jest/setUpEmulators.ts',
+      globalTeardown: '<rootDir>/test/support/jest/tearDown.ts',
     },
     {
       ...nodeProject,
       displayName: 'browser',
       testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/support/jest/setUpPreview.ts',
+      globalTeardown: '<rootDir>/test/support/jest/tearDown.ts',
+      setupFilesAfterEnv: ['<rootDir>/test/support/browser/setUpJest.ts'],
     },
   ],
 };

@@ -1,0 +1,59 @@
+import type {ViewportSize} from 'playwright-core';
+
+import {findAxeViolations} from './accessibility';
+import {createPage} from './chromium';
+import {decodeQrCode} from './qrCodes';
+import {createScreen} from './screen';
+import {waitFor} from './waitFor';
+import {resolveProjectPath} from '../../../dev/paths';
+
+export interface PageOptions {
+  viewport?: ViewportSize;
+  deviceScaleFactor?: number;
+  colorScheme?: 'light' | 'dark';
+  reducedMotion?: 'reduce' | 'no-preference';
+  /** The device's IANA time zone. */
+  timeZone?: string;
+  /** The time from which the page's clock runs. */
+  now?: Date | string | number;
+  /** Leaves the page's clock alone, for benchmarks. Rules out `now`. */
+  hasRealTimers?: boolean;
+}
+
+/** A blank page in a browser profile of its own, with the common helpers. */
+export const createTestPage = async (options: PageOptions) => {
+  const page = await createPage({
+    baseURL: process.env.PREVIEW_ORIGIN,
+    viewport: options.viewport ?? {width: 390, height: 844},
+    deviceScaleFactor: options.deviceScaleFactor,
+    colorScheme: options.colorScheme,
+    reducedMotion: options.reducedMotion ?? 'reduce',
+    timezoneId: options.timeZone ?? 'UTC',
+    locale: 'en-US',
+  });
+  if (!options.hasRealTimers) {
+    await page.clock.install({time: options.now});
+  }
+
+  return {
+    ...createScreen(page),
+    page,
+    /** Jumps both clocks ahead. Each timer that falls due fires once. */
+    fastForward: (durationMs: number) => page.clock.fastForward(durationMs),
+    /** Waits for a QR code on screen, and decodes it from a screenshot. */
+    readQrCode: () =>
+      waitFor(async () => decodeQrCode(await page.screenshot())),
+    findAxeViolations: () => findAxeViolations(page),
+    saveScreenshot: (name: string) =>
+      page.screenshot({
+        path: resolveProjectPath('.cache/screenshots', `${name}.png`),
+      }),
+  };
+};
+
+/** Opens `url`, such as a pass link, in a browser that never signed in. */
+export const openPage = async (url: string, options: PageOptions = {}) => {
+  const testPage = await createTestPage(options);
+  await testPage.page.goto(url);
+  return testPage;
+};
