@@ -73,6 +73,7 @@ module.exports = {
       },
     ],
     'no-nested-ternary': 'error',
+    'react/react-in-jsx-scope': 'off',
     'no-void': ['error', {allowAsStatement: true}],
   },
   overrides: [

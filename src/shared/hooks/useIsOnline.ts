@@ -1,0 +1,5 @@
+import {useServices} from '@/di';
+
+import {useObservable} from './useObservable';
+
+export const useIsOnline = (): boolean => useObservable(useServices().isOnline);

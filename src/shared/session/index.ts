@@ -1,0 +1,3 @@
+export * from './contexts';
+export type {Session} from './openSession';
+export * from './sessionManager';

@@ -1,0 +1,3 @@
+export * from './campusCalendar';
+export * from './dates';
+export * from './serverClock';
