@@ -1,0 +1,4 @@
+export {LinkList} from './LinkList';
+export {QueryFallback} from './QueryFallback';
+export {Screen} from './Screen';
+export {ScreenFrame} from './ScreenFrame';

@@ -1,0 +1,45 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useTheme} from '../theme';
+import {CORNERS, SPACE, type Tone} from '../tokens';
+import {AppText} from './AppText';
+
+interface FiguresProps {
+  figures: {label: string; value: string | number; tone: Tone}[];
+}
+
+/** A row of tinted tiles, each with a large number. It wraps under large text. */
+export const Figures = ({figures}: FiguresProps) => {
+  const {tones} = useTheme();
+
+  return (
+    <View style={styles.row}>
+      {figures.map(({label, value, tone}) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, {backgroundColor: tones[tone].tint}]}>
+          <AppText variant="title" color={tone} isTabular>
+            {value}
+          </AppText>
+          <AppText variant="caption" weight="semiBold" color={tone}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
+  tile: {
+    borderRadius: CORNERS.inner,
+    flexGrow: 1,
+    maxWidth: '100%',
+    minWidth: 80,
+    padding: SPACE.md,
+  },
+});

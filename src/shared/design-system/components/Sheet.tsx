@@ -1,0 +1,123 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useHardwareBack} from '../../hooks/useHardwareBack';
+import {useTheme} from '../theme';
+import {CORNERS, SPACE} from '../tokens';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+const ANIMATION = {duration: 200};
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Opens when mounted and closes when unmounted, which `onClose` must cause. */
+export const Sheet = ({title, onClose, children}: SheetProps) => {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useHardwareBack(true, onClose);
+  useEffect(() => modalRef.current?.present(), []);
+  // A deep link can navigate away while the sheet is open.
+  useEffect(() => {
+    if (!isScreenFocused) {
+      onClose();
+    }
+  }, [isScreenFocused, onClose]);
+
+  const handleDismiss = () => {
+    // After an unmount, a late `onClose` could close the next sheet.
+    if (modalRef.current) {
+      onClose();
+    }
+  };
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      animationConfigs={ANIMATION}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={renderBackground}
+      backgroundStyle={{backgroundColor: colors.card}}
+      containerComponent={renderContainer}
+      handleComponent={null}
+      keyboardBlurBehavior="restore"
+      onDismiss={handleDismiss}
+      topInset={insets.top + SPACE.lg}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, {paddingBottom: insets.bottom + SPACE.lg}]}>
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading2" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              label="Close"
+              color="secondary"
+              onPress={onClose}
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+};
+
+const renderBackdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    accessibilityLabel="Dismiss"
+    accessibilityHint=""
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+  />
+);
+
+// The default background presents itself to screen readers as a slider.
+const renderBackground = ({style}: BottomSheetBackgroundProps) => (
+  <View style={[style, styles.background]} />
+);
+
+// Keeps VoiceOver out of the screen behind the sheet.
+const renderContainer = ({children}: PropsWithChildren) => (
+  <View
+    accessibilityViewIsModal
+    style={[StyleSheet.absoluteFill, styles.container]}>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {pointerEvents: 'box-none'},
+  background: {
+    borderTopLeftRadius: CORNERS.sheet,
+    borderTopRightRadius: CORNERS.sheet,
+    pointerEvents: 'none',
+  },
+  content: {gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md},
+  header: {alignItems: 'center', flexDirection: 'row', marginRight: -SPACE.sm},
+  title: {flex: 1},
+});
