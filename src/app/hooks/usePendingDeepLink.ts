@@ -1,0 +1,27 @@
+import {useCallback, useEffect, useState} from 'react';
+
+import {useServices} from '@/di';
+import {ignoreError} from '@/shared/lib/ignoreError';
+
+import {parseDeepLink, type DeepLink} from '../navigation/parseDeepLink';
+
+/** Holds the latest deep link, across a sign-in, until `clearDeepLink` is called. */
+export const usePendingDeepLink = () => {
+  const {linking} = useServices();
+  const [deepLink, setDeepLink] = useState<DeepLink | null>(null);
+  const clearDeepLink = useCallback(() => setDeepLink(null), []);
+
+  useEffect(() => {
+    const handleUrl = (url: string | null) => {
+      if (url) {
+        setDeepLink(parseDeepLink(url));
+      }
+    };
+    linking.getInitialUrl().then(handleUrl).catch(ignoreError);
+    return linking.subscribeToUrls(handleUrl);
+  }, [linking]);
+
+  return {deepLink, clearDeepLink};
+};
+
+export type PendingDeepLink = ReturnType<typeof usePendingDeepLink>;

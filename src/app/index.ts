@@ -1,0 +1,2 @@
+export {LanyardApp} from './LanyardApp';
+export {SetupRequiredScreen} from './screens/SetupRequiredScreen';

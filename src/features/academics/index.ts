@@ -1,0 +1,3 @@
+export {AcademicScreen} from './screens/AcademicScreen';
+export {RecordsScreen} from './screens/RecordsScreen';
+export {ScheduleScreen} from './screens/ScheduleScreen';

@@ -1,0 +1,3 @@
+import {Screen} from '@/shared/components';
+
+export const AcademicScreen = () => <Screen title="Academic">{null}</Screen>;

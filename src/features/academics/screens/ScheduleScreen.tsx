@@ -1,0 +1,3 @@
+import {Screen} from '@/shared/components';
+
+export const ScheduleScreen = () => <Screen title="Schedule">{null}</Screen>;

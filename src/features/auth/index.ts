@@ -1,0 +1,2 @@
+export {ResetPasswordScreen} from './screens/ResetPasswordScreen';
+export {SignInScreen} from './screens/SignInScreen';

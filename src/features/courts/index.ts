@@ -1,0 +1,1 @@
+export {CourtsScreen} from './screens/CourtsScreen';

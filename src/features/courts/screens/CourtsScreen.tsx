@@ -1,0 +1,3 @@
+import {Screen} from '@/shared/components';
+
+export const CourtsScreen = () => <Screen title="Courts">{null}</Screen>;

@@ -1,0 +1,2 @@
+export {ServicesScreen} from './screens/ServicesScreen';
+export {StudentHomeScreen} from './screens/StudentHomeScreen';

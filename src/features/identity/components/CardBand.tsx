@@ -1,0 +1,75 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Circle} from 'react-native-svg';
+
+import {useServices} from '@/di';
+import {
+  AppText,
+  BrandMark,
+  FIXED_COLORS,
+  Icon,
+  SPACE,
+  useTheme,
+} from '@/shared/design-system';
+import type {User} from '@contract';
+
+import {useCardLayout} from '../hooks/useCardLayout';
+
+const RING_RADII = [44, 84, 124];
+const CARD_NAMES = {student: 'Student card', staff: 'Staff card'};
+
+interface CardBandProps {
+  user: User;
+}
+
+export const CardBand = ({user}: CardBandProps) => {
+  const {campus} = useServices();
+  const {colors} = useTheme();
+  const {padding} = useCardLayout();
+  const backgroundColor = user.isCardActive
+    ? colors.brandSurface
+    : FIXED_COLORS.denied;
+
+  return (
+    <View style={[styles.band, {backgroundColor, paddingVertical: padding}]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          {RING_RADII.map(radius => (
+            <Circle
+              key={radius}
+              cx="100%"
+              cy="100%"
+              r={radius}
+              fill={FIXED_COLORS.black}
+              fillOpacity={0.1}
+            />
+          ))}
+        </Svg>
+      </View>
+      <View style={styles.text}>
+        <AppText weight="bold" color="white" maxFontSizeMultiplier={1.5}>
+          {campus.name}
+        </AppText>
+        <AppText variant="caption" weight="semiBold" color="white">
+          {user.isCardActive
+            ? CARD_NAMES[user.role]
+            : 'Card suspended. Contact the university.'}
+        </AppText>
+      </View>
+      {user.isCardActive ? (
+        <BrandMark size={32} color={FIXED_COLORS.white} />
+      ) : (
+        <Icon name="ban" size={28} color="white" />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  band: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+  },
+  text: {flex: 1},
+});

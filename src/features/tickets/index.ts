@@ -1,0 +1,3 @@
+export {GuestPassCodeScreen} from './screens/GuestPassCodeScreen';
+export {TicketDetailScreen} from './screens/TicketDetailScreen';
+export {TicketsScreen} from './screens/TicketsScreen';
