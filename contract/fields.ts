@@ -24,4 +24,10 @@ export const dateSchema = z.iso.date();
 /** A campus time of day, `HH:mm`. */
 export const timeSchema = z.iso.time({precision: -1});
 
+/** Trimmed. Excludes lone surrogates, which UTF-8 cannot encode. */
+export const userTextSchema = z
+  .string()
+  .trim()
+  .regex(/^[^\uD800-\uDFFF]*$/u, 'Remove the unreadable character');
+
 export const emptySchema = z.object({});

@@ -24,6 +24,7 @@ export const REFUSALS = {
   noProfile: 'This account has no campus profile. Contact the university.',
   staffOnly: 'Only staff can do this',
   cardSuspended: DENIALS.cardSuspended,
+  invalidRequest: 'The request is not valid',
   requestIdReused: 'This request was already sent with other details',
   serverBusy: 'The server is busy, try again',
   notYourCode: 'This code belongs to someone else',
@@ -34,6 +35,9 @@ export const REFUSALS = {
   scanReplayExpired: 'This scan is too old to repeat. Scan the code again.',
   undoExpired: `A check-in can be undone for ${LIMITS.scanUndoSeconds / 60} minutes only`,
   personNotFound: 'No one has this number or card code',
+  personAmbiguous:
+    'More than one person matches. Try their other number or card code.',
+  lookupRequired: 'Look this person up before admitting them',
   manualLimitReached: `You have reached today's limit of ${LIMITS.maxManualActionsPerDay} manual checks`,
 
   ticketNotFound: 'Ticket not found',
@@ -49,6 +53,7 @@ export const REFUSALS = {
   courtClosed: 'The court is closed at this time',
   slotStarted: 'This slot has already started',
   slotTaken: 'Slot just taken',
+  slotAlreadyYours: 'You have already booked this slot',
   bookingLimitReached: `You have reached the limit of ${LIMITS.maxFutureBookings} bookings. Cancel one to book another.`,
   bookingNotFound: 'Booking not found',
 } as const;

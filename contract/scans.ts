@@ -6,6 +6,7 @@ import {
   idSchema,
   instantSchema,
   requestIdSchema,
+  userTextSchema,
 } from './fields';
 import {LIMITS} from './limits';
 import {userSchema} from './profile';
@@ -100,9 +101,7 @@ export const scanCallables = {
   lookUpPerson: {
     request: z.object({
       /** An exact student number, staff number or card code. */
-      query: z
-        .string()
-        .trim()
+      query: userTextSchema
         .min(1, 'Enter a student number or card code')
         .max(
           LIMITS.maxLookupQueryLength,

@@ -1,10 +1,8 @@
 import {REFUSALS} from './reasons';
-import type {CampusEvent, GuestPass, Ticket} from './tickets';
+import type {CampusEvent, Ticket} from './tickets';
 
-interface ShareableTicket {
-  status: Ticket['status'];
+interface ShareableTicket extends Pick<Ticket, 'status' | 'activePassCount'> {
   event: Pick<CampusEvent, 'endsAt' | 'maxGuestsPerTicket'>;
-  passes: Pick<GuestPass, 'status'>[];
 }
 
 export const hasEventEnded = (
@@ -14,7 +12,7 @@ export const hasEventEnded = (
 
 /** Returns why `ticket` cannot get another guest pass, or null if it can. */
 export const getShareRefusal = (
-  {status, event, passes}: ShareableTicket,
+  {status, event, activePassCount}: ShareableTicket,
   nowMs: number,
 ) => {
   if (hasEventEnded(event, nowMs)) {
@@ -26,8 +24,7 @@ export const getShareRefusal = (
   if (event.maxGuestsPerTicket === 0) {
     return REFUSALS.guestsNotAllowed;
   }
-  const activePasses = passes.filter(pass => pass.status !== 'revoked');
-  if (activePasses.length >= event.maxGuestsPerTicket) {
+  if (activePassCount >= event.maxGuestsPerTicket) {
     return REFUSALS.guestLimitReached;
   }
   return null;

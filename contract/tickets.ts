@@ -1,6 +1,12 @@
 import {z} from 'zod';
 
-import {emptySchema, idSchema, instantSchema, requestIdSchema} from './fields';
+import {
+  emptySchema,
+  idSchema,
+  instantSchema,
+  requestIdSchema,
+  userTextSchema,
+} from './fields';
 import {LIMITS} from './limits';
 
 const eventSchema = z.object({
@@ -31,18 +37,17 @@ export const ticketSchema = z.object({
   status: z.enum(['valid', 'used', 'cancelled', 'expired']),
   checkedInAt: instantSchema.nullable(),
   event: eventSchema,
+  /** The number of passes that are not revoked. */
+  activePassCount: z.int(),
   /** Oldest first. */
   passes: z.array(guestPassSchema),
 });
 
 /** The limit counts code points, so a surrogate pair is one character. */
-export const guestLabelSchema = z
-  .string()
-  .trim()
-  .regex(
-    new RegExp(`^[^]{0,${LIMITS.maxGuestLabelLength}}$`, 'u'),
-    `Use at most ${LIMITS.maxGuestLabelLength} characters`,
-  );
+export const guestLabelSchema = userTextSchema.regex(
+  new RegExp(`^[^]{0,${LIMITS.maxGuestLabelLength}}$`, 'u'),
+  `Use at most ${LIMITS.maxGuestLabelLength} characters`,
+);
 
 export const ticketCallables = {
   getTickets: {

@@ -6,6 +6,7 @@ import type {
 
 import type {
   BookingDocument,
+  BookingQuotaDocument,
   CheckIn,
   CourseDocument,
   CourtDocument,
@@ -13,11 +14,13 @@ import type {
   GateDocument,
   GuestPassDocument,
   LinkDocument,
+  ManualChecksDocument,
   PersonDocument,
   PhotoDocument,
   ScanCountsDocument,
   ScanDocument,
   SemesterDocument,
+  SlotDocument,
   TicketDocument,
   TranscriptDocument,
 } from './documents';
@@ -35,6 +38,7 @@ export const createStore = (database: Firestore) => {
     photos: getCollection<PhotoDocument>('photos'),
     transcripts: getCollection<TranscriptDocument>('transcripts'),
     lastScans: getCollection<CheckIn>('lastScans'),
+    bookingQuotas: getCollection<BookingQuotaDocument>('bookingQuotas'),
 
     semesters: getCollection<SemesterDocument>('semesters'),
     courses: getCollection<CourseDocument>('courses'),
@@ -46,10 +50,14 @@ export const createStore = (database: Firestore) => {
 
     gates: getCollection<GateDocument>('gates'),
     scans: getCollection<ScanDocument>('scans'),
+
+    // Keyed by `deriveOfficerDayId`.
     scanCounts: getCollection<ScanCountsDocument>('scanCounts'),
+    manualChecks: getCollection<ManualChecksDocument>('manualChecks'),
 
     courts: getCollection<CourtDocument>('courts'),
     bookings: getCollection<BookingDocument>('bookings'),
+    slots: getCollection<SlotDocument>('slots'),
   };
 };
 

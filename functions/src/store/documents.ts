@@ -13,6 +13,7 @@ import type {
   ScanEvent,
   Semester,
   User,
+  Verdict,
 } from '@contract';
 
 interface Imported {
@@ -101,15 +102,33 @@ export interface ScanDocument extends Omit<ScanEvent, 'id'> {
   holderId: string | null;
   /** The holder's student or staff number. */
   holderNumber: string | null;
+  /** Stored so that a repeated request gets the same verdict. */
+  previousScan: Verdict['previousScan'];
 }
 
 export interface ScanCountsDocument {
   valid: number;
   invalid: number;
-  lookups: number;
-  manualAdmissions: number;
+}
+
+export interface ManualChecksDocument {
+  lookupCount: number;
+  admissionCount: number;
+  /** The people whom the lookups found. Only they can be admitted manually. */
+  personIds: string[];
 }
 
 export type CourtDocument = Omit<Court, 'id'>;
 
 export type BookingDocument = Omit<CourtBooking, 'id'>;
+
+/** Exists while an active booking holds the slot, which makes the slot unique. */
+export type SlotDocument = Pick<
+  CourtBooking,
+  'courtId' | 'date' | 'startHour' | 'userId'
+>;
+
+/** Booking and cancelling update this, which serializes them per person. */
+export interface BookingQuotaDocument {
+  activeBookings: Pick<CourtBooking, 'id' | 'startsAt'>[];
+}

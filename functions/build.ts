@@ -1,0 +1,3 @@
+import {buildFunctions} from './bundler';
+
+void buildFunctions();

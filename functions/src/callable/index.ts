@@ -1,0 +1,4 @@
+export * from './caller';
+export * from './context';
+export * from './createCallable';
+export * from './Refusal';
