@@ -1,0 +1,4 @@
+import './functionsEnvironment';
+
+export * from './databaseUsage';
+export * from './testCampus';

@@ -1,0 +1,35 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+
+import {http} from '@google-cloud/functions-framework';
+import {getTestServer} from '@google-cloud/functions-framework/testing';
+import type {HttpsFunction, Request} from 'firebase-functions/https';
+
+/** The path prefix under which the Functions emulator serves functions. */
+export const FUNCTIONS_PATH = '/demo-lanyard/us-central1';
+
+/** Serves `functions` from this process, on a free loopback port. */
+export const serveFunctions = async (
+  functions: Record<string, HttpsFunction>,
+) => {
+  http('router', (request, response) => {
+    const target = functions[request.path.replace(`${FUNCTIONS_PATH}/`, '')];
+    return target
+      ? target(request as Request, response)
+      : response.sendStatus(404);
+  });
+  const server = getTestServer('router');
+  // On a loaded machine the default of 5 s races with a client reusing the connection.
+  server.keepAliveTimeout = 0;
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const {port} = server.address() as AddressInfo;
+  return {
+    port,
+    url: `http://127.0.0.1:${port}${FUNCTIONS_PATH}`,
+    close: async () => {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+};
