@@ -22,7 +22,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
-      resolver: 'react-native-worklets/jest/resolver.js',
+      resolver: 'react-native-reanimated/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/test/support/app/setUpJest.ts'],
       modulePathIgnorePatterns: ['<rootDir>/.cache/'],
       transformIgnorePatterns: [
