@@ -22,13 +22,15 @@ export const runOnProject = async <Result>(
   operation: (context: AdminContext) => Promise<Result>,
 ): Promise<Result> => {
   const app = initializeApp({projectId}, randomUUID());
+  const database = getFirestore(app);
   try {
     return await operation({
-      store: createStore(getFirestore(app)),
+      store: createStore(database),
       auth: getAuth(app),
       timeZone: campusConfig.timeZone,
     });
   } finally {
+    await database.terminate();
     await deleteApp(app);
   }
 };

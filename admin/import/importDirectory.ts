@@ -26,7 +26,7 @@ export const importDirectory = async (
     onWarning = noop,
   }: ImportOptions = {},
 ): Promise<ImportSummary> => {
-  const source = await readSource(directory, context.timeZone);
+  const source = await readSource(directory, context.timeZone, progress);
   source.warnings.forEach(warning => onWarning(warning));
   const steps = await planImport(context, source, progress);
 

@@ -38,9 +38,13 @@ export const planImport = async (
   progress: Progress,
 ): Promise<ImportStep[]> => {
   const {tables, photoFiles} = source;
+  progress.start('Reading the database and the accounts', 2);
   const stored = await readStoredCampus(store, source);
+  progress.advance(1);
   const accountEmails: EmailsByUid =
     tables.people.rows.length > 0 ? await readAccountEmails(auth) : new Map();
+  progress.advance(1);
+
   const target = buildTargetCampus(source, stored);
   const photos = await planPhotoFiles(
     store,

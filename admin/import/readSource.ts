@@ -1,14 +1,11 @@
 import {readdir, readFile, stat} from 'node:fs/promises';
 import path from 'node:path';
 
-import {filterAsync} from 'es-toolkit';
+import {difference, filterAsync} from 'es-toolkit';
 
 import {ImportRefusedError} from './ImportRefusedError';
-import {
-  listPhotoFiles,
-  PHOTO_DIRECTORY_NAME,
-  type PhotoFile,
-} from './photos/listPhotoFiles';
+import type {Progress} from './importStep';
+import {listPhotoFiles, type PhotoFile} from './photos/listPhotoFiles';
 import {createRowSchemas, type TableName, type ValuesOf} from './rowSchemas';
 import {quoteCell} from '../csv/faults';
 import {
@@ -17,7 +14,10 @@ import {
   type RowSchema,
   type Table,
 } from '../csv/parseTable';
+import {getErrorMessage} from '../getErrorMessage';
 import {BYTES_PER_MEGABYTE, IMPORT_LIMITS} from '../limits';
+
+const PHOTO_DIRECTORY_NAME = 'photos';
 
 /** A file that the directory lacks is a table with no rows. */
 export type Tables = {[Name in TableName]: Table<ValuesOf<Name>>};
@@ -29,11 +29,32 @@ export interface Source {
   warnings: string[];
 }
 
-const assertFileSizes = async (directory: string, fileNames: string[]) => {
+const findName = (names: string[], lowerCaseName: string) =>
+  names.find(name => name.toLowerCase() === lowerCaseName);
+
+/** Splits the entries of `directory` by whether they match `knownNames`, in any case. */
+const listEntries = async (directory: string, knownNames: string[]) => {
+  const entryNames = await readdir(directory).catch((error: unknown) => {
+    throw new Error(
+      `Cannot open the folder ${directory}: ${getErrorMessage(error)}`,
+    );
+  });
+  const matchedNames = knownNames.flatMap(
+    name => findName(entryNames, name) ?? [],
+  );
+  if (matchedNames.length === 0) {
+    throw new Error(
+      `The folder ${directory} holds none of these: ${knownNames.join(', ')}`,
+    );
+  }
+  return {matchedNames, ignoredNames: difference(entryNames, matchedNames)};
+};
+
+const assertFileSizes = async (directory: string, entryNames: string[]) => {
   const {maxFileMegabytes} = IMPORT_LIMITS;
-  const oversizedNames = await filterAsync(fileNames, async fileName => {
-    const {size} = await stat(path.join(directory, fileName));
-    return size > maxFileMegabytes * BYTES_PER_MEGABYTE;
+  const oversizedNames = await filterAsync(entryNames, async name => {
+    const stats = await stat(path.join(directory, name));
+    return stats.isFile() && stats.size > maxFileMegabytes * BYTES_PER_MEGABYTE;
   });
   if (oversizedNames.length > 0) {
     const cause = `is larger than ${maxFileMegabytes} MB. Split it over several imports`;
@@ -45,20 +66,20 @@ const assertFileSizes = async (directory: string, fileNames: string[]) => {
 
 const readTables = async (
   directory: string,
-  fileNames: string[],
+  entryNames: string[],
   schemas: Record<TableName, RowSchema>,
+  progress: Progress,
 ): Promise<Tables> => {
-  await assertFileSizes(directory, fileNames);
   const tables: Record<string, Table<unknown>> = {};
   for (const [name, schema] of Object.entries(schemas)) {
-    const fileName = `${name}.csv`;
-    tables[name] = fileNames.includes(fileName)
-      ? parseTable(
-          fileName,
-          await readFile(path.join(directory, fileName)),
-          schema,
-        )
-      : createEmptyTable(fileName);
+    const fileName = findName(entryNames, `${name}.csv`);
+    if (fileName) {
+      const bytes = await readFile(path.join(directory, fileName));
+      tables[name] = parseTable(fileName, bytes, schema);
+      progress.advance(1);
+    } else {
+      tables[name] = createEmptyTable(`${name}.csv`);
+    }
   }
   return tables as Tables;
 };
@@ -78,29 +99,25 @@ const listWarnings = (tables: Tables, ignoredNames: string[]): string[] => [
 export const readSource = async (
   directory: string,
   timeZone: string,
+  progress: Progress,
 ): Promise<Source> => {
   const schemas = createRowSchemas(timeZone);
-  const tableFileNames = Object.keys(schemas).map(name => `${name}.csv`);
-  const knownNames = [...tableFileNames, PHOTO_DIRECTORY_NAME];
-  const entryNames = await readdir(directory);
-  const unknownNames = entryNames.filter(name => !knownNames.includes(name));
-  if (unknownNames.length === entryNames.length) {
-    throw new Error(
-      `${directory} holds none of these: ${knownNames.join(', ')}`,
-    );
-  }
+  const {matchedNames, ignoredNames} = await listEntries(directory, [
+    ...Object.keys(schemas).map(name => `${name}.csv`),
+    PHOTO_DIRECTORY_NAME,
+  ]);
+  await assertFileSizes(directory, matchedNames);
 
-  const tables = await readTables(
-    directory,
-    entryNames.filter(name => tableFileNames.includes(name)),
-    schemas,
-  );
-  const {photoFiles, ignoredNames} = entryNames.includes(PHOTO_DIRECTORY_NAME)
-    ? await listPhotoFiles(directory)
+  const photoDirectoryName = findName(matchedNames, PHOTO_DIRECTORY_NAME);
+  const photos = photoDirectoryName
+    ? await listPhotoFiles(directory, photoDirectoryName)
     : {photoFiles: [], ignoredNames: []};
+  const csvNames = matchedNames.filter(name => name !== photoDirectoryName);
+  progress.start('Reading files', csvNames.length);
+  const tables = await readTables(directory, csvNames, schemas, progress);
   return {
     tables,
-    photoFiles,
-    warnings: listWarnings(tables, [...unknownNames, ...ignoredNames]),
+    photoFiles: photos.photoFiles,
+    warnings: listWarnings(tables, [...ignoredNames, ...photos.ignoredNames]),
   };
 };

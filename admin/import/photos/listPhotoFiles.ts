@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import {partition} from 'es-toolkit';
 
-export const PHOTO_DIRECTORY_NAME = 'photos';
+/** Excludes hidden files, such as the `._name.jpg` that macOS adds. */
+const PHOTO_NAME_PATTERN = /\/[^.].*\.(jpe?g|png)$/i;
 
 export interface PhotoFile {
   /** Relative to the import directory. */
@@ -14,13 +15,14 @@ export interface PhotoFile {
 
 export const listPhotoFiles = async (
   importDirectory: string,
+  photoDirectoryName: string,
 ): Promise<{photoFiles: PhotoFile[]; ignoredNames: string[]}> => {
   const entryNames = await readdir(
-    path.join(importDirectory, PHOTO_DIRECTORY_NAME),
+    path.join(importDirectory, photoDirectoryName),
   );
   const [photoNames, ignoredNames] = partition(
-    entryNames.sort().map(name => `${PHOTO_DIRECTORY_NAME}/${name}`),
-    fileName => /\/[^.].*\.(jpe?g|png)$/i.test(fileName),
+    entryNames.sort().map(name => `${photoDirectoryName}/${name}`),
+    fileName => PHOTO_NAME_PATTERN.test(fileName),
   );
   const photoFiles = photoNames.map(fileName => ({
     fileName,
