@@ -1,0 +1,3 @@
+import {useCallableQuery} from '@/shared/hooks';
+
+export const useTicketsQuery = () => useCallableQuery('getTickets', {});
