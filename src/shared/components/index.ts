@@ -1,3 +1,4 @@
+export {DayPicker} from './DayPicker';
 export {LinkList} from './LinkList';
 export {QueryFallback} from './QueryFallback';
 export {Screen} from './Screen';
