@@ -78,7 +78,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.ts', '*.tsx', '*.mts'],
       extends: ['plugin:@typescript-eslint/strict'],
       rules: {
         '@typescript-eslint/consistent-type-imports': [

@@ -9,7 +9,6 @@ import {openAccountStorage, type AccountStorage} from './accountStorage';
 
 /** All state of the signed-in account. Nothing in it outlives sign-out. */
 export interface Session {
-  accountId: string;
   api: ApiClient;
   queryClient: QueryClient;
   serverClock: ServerClock;
@@ -65,7 +64,6 @@ export const openSession = async (
   });
 
   return {
-    accountId,
     api: createApiClient({
       functions: services.functions,
       isOnline: services.isOnline,

@@ -1,0 +1,10 @@
+import {getInitials} from '../getInitials';
+
+test.each([
+  ['Maya de la Cruz', 'MC'],
+  ['  sukarno ', 'S'],
+  ['𠮷田 太郎', '𠮷太'],
+  ['', ''],
+])('getInitials(%j) is %j', (fullName, expected) => {
+  expect(getInitials(fullName)).toBe(expected);
+});
