@@ -1,7 +1,7 @@
 import {hasEventEnded, type Ticket} from '@contract';
 
 /** A cached ticket is still `valid` after its event has ended. */
-export const getCurrentStatus = (
+const getCurrentStatus = (
   {status, event}: Ticket,
   nowMs: number,
 ): Ticket['status'] =>

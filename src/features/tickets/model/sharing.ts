@@ -1,0 +1,48 @@
+import {formatDate, type CampusCalendar} from '@/shared/time';
+import {
+  getShareRefusal,
+  REFUSALS,
+  type CampusEvent,
+  type Ticket,
+} from '@contract';
+
+interface ShareConditions {
+  isCardActive: boolean;
+  isOnline: boolean;
+  nowMs: number;
+}
+
+/** Returns why `ticket` cannot get a new pass on this phone, or null if it can. */
+export const getNewPassRefusal = (
+  ticket: Ticket,
+  {isCardActive, isOnline, nowMs}: ShareConditions,
+): string | null => {
+  if (!isCardActive) {
+    return REFUSALS.cardSuspended;
+  }
+  return (
+    getShareRefusal(ticket, nowMs) ??
+    (isOnline ? null : 'No connection. Reconnect to share a pass.')
+  );
+};
+
+/** Sharing a link again creates no pass, so the guest limit does not apply. */
+export const getShareAgainRefusal = (
+  ticket: Ticket,
+  conditions: ShareConditions,
+): string | null =>
+  getNewPassRefusal({...ticket, activePassCount: 0}, conditions);
+
+/** The date is absolute, because the guest may read the message on a later day. */
+export const formatInvitation = (
+  {title, venue, startsAt}: CampusEvent,
+  calendar: CampusCalendar,
+): string => {
+  const date = formatDate(calendar.getDate(startsAt), 'EEEE d MMMM yyyy');
+  return [
+    `Your guest pass for ${title}`,
+    `${date}, ${calendar.getTime(startsAt)}`,
+    venue,
+    'Open this link at the entrance and show its code. It admits one person, and you need no app.',
+  ].join('\n');
+};
