@@ -81,10 +81,10 @@ export const startEmulators = async (
   const stop = async () => {
     cli.stdin?.end();
     await exited;
-    // After a crash, the log stays for diagnosis.
-    if (cli.exitCode === 0) {
-      await rm(directory, {recursive: true, force: true});
+    if (cli.exitCode !== 0) {
+      throw new Error(`The Firebase emulators crashed. See ${logPath}`);
     }
+    await rm(directory, {recursive: true, force: true});
   };
   return {logPath, exited, stop};
 };

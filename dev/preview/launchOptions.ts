@@ -1,14 +1,13 @@
 import {z} from 'zod';
 
 import {demoCampusConfig} from '../campus/config';
-import {DEV_PORTS, PROJECT_ID} from '../emulators/settings';
+import {DEV_PORTS} from '../emulators/settings';
 
 const launchOptionsSchema = z.object({
   /** Phones with different ids share neither storage nor a sign-in. */
   phoneId: z.string().default('single'),
   authPort: z.coerce.number().default(DEV_PORTS.auth),
   functionsPort: z.coerce.number().default(DEV_PORTS.functions),
-  projectId: z.string().default(PROJECT_ID),
   campusTimeZone: z.string().default(demoCampusConfig.timeZone),
   /** The deep link that launches the app. */
   initialUrl: z.string().optional(),

@@ -88,7 +88,7 @@ export const createPreviewServices = (
   options: LaunchOptions,
 ): Services => {
   const {getState, setState, subscribe} = device;
-  const firebase = {...demoCampusConfig.firebase, projectId: options.projectId};
+  const {firebase} = demoCampusConfig;
   const connect = () =>
     attachEmulators(
       connectFirebase(firebase, browserLocalPersistence, options.phoneId),
@@ -98,7 +98,7 @@ export const createPreviewServices = (
 
   return {
     ...createFirebaseServices(connect),
-    campus: {...demoCampusConfig, firebase, timeZone: options.campusTimeZone},
+    campus: {...demoCampusConfig, timeZone: options.campusTimeZone},
     storage: device.storage,
     clock: {
       getWallTimeMs: () => Date.now() + getState().clockSkewMs,
