@@ -1,11 +1,24 @@
 import {DEMO_PASSWORD} from '../../campus/logins';
 
+const QUIET_ZONE_WIDTH = 24;
+
 /** Navigators keep covered screens mounted, so test what is really on top. */
 const isOnTop = (element: Element): boolean => {
   const {x, y, width, height} = element.getBoundingClientRect();
   return element.contains(
     element.ownerDocument.elementFromPoint(x + width / 2, y + height / 2),
   );
+};
+
+const addQuietZone = (svg: SVGElement): string => {
+  const size = svg.clientWidth + 2 * QUIET_ZONE_WIDTH;
+  return `
+    <svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}">
+      <rect width="100%" height="100%" fill="white" />
+      <g transform="translate(${QUIET_ZONE_WIDTH} ${QUIET_ZONE_WIDTH})">
+        ${new XMLSerializer().serializeToString(svg)}
+      </g>
+    </svg>`;
 };
 
 /** Returns an image URL of the QR code that `iframe` shows, if it shows one. */
@@ -18,8 +31,7 @@ export const captureQrCode = (
   if (!svg) {
     return null;
   }
-  const markup = new XMLSerializer().serializeToString(svg);
-  return `data:image/svg+xml,${encodeURIComponent(markup)}`;
+  return `data:image/svg+xml,${encodeURIComponent(addQuietZone(svg))}`;
 };
 
 const findInput = (iframe: HTMLIFrameElement | null, label: string) =>

@@ -163,8 +163,7 @@ main {
   display: flex;
   gap: 56px;
   padding: 24px 40px;
-  translate: -50% -50%;
-  scale: var(--scale);
+  transform: translate(-50%, -50%) scale(var(--scale, 1));
 }
 
 .phone {
