@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {
+  AppText,
+  Badge,
+  Card,
+  CORNERS,
+  Portrait,
+  SPACE,
+} from '@/shared/design-system';
+import {getPersonNumber} from '@/shared/lib/getPersonNumber';
+import type {PersonCard} from '@contract';
+
+/** In points at the default text size. A shorter screen has the photo beside the name. */
+const STACKED_MIN_HEIGHT = 780;
+const STACKED_PORTRAIT_WIDTH = 192;
+const INLINE_PORTRAIT_FRACTION = 0.38;
+const LONG_NAME_LENGTH = 28;
+
+interface HolderCardProps {
+  card: PersonCard;
+}
+
+/** The card that an officer compares with a face. */
+export const HolderCard = ({card}: HolderCardProps) => {
+  const {width, height, fontScale} = useWindowDimensions();
+  const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
+  const isStacked = height / fontScale >= STACKED_MIN_HEIGHT;
+  const nameVariant = isStacked ? 'heading1' : 'heading2';
+  const personNumber = getPersonNumber(card).value;
+  const textProps = {isCentered: isStacked, maxFontSizeMultiplier: 1.3};
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.holder, !isStacked && styles.inlineHolder]}>
+        <Portrait
+          person={card}
+          shape="card"
+          width={
+            isStacked
+              ? STACKED_PORTRAIT_WIDTH
+              : width * INLINE_PORTRAIT_FRACTION
+          }
+          onLoadError={() => setHasPhotoFailed(true)}
+        />
+        <View style={isStacked ? styles.stackedDetails : styles.inlineDetails}>
+          <AppText
+            {...textProps}
+            variant={
+              card.fullName.length > LONG_NAME_LENGTH ? 'body' : nameVariant
+            }
+            weight="bold">
+            {card.fullName}
+          </AppText>
+          {personNumber !== null && (
+            <AppText {...textProps} weight="semiBold" isTabular>
+              {personNumber}
+            </AppText>
+          )}
+          {card.program !== null && (
+            <AppText {...textProps} variant="bodySmall" color="secondary">
+              {card.program}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {(card.photoUrl === '' || hasPhotoFailed) && (
+        <Badge
+          label={
+            hasPhotoFailed ? "Couldn't load the photo" : 'No photo on file'
+          }
+          icon="warning"
+          tone="amber"
+          style={styles.photoWarning}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {borderRadius: CORNERS.sheet, gap: SPACE.sm, padding: SPACE.md},
+  holder: {alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm},
+  inlineHolder: {flexDirection: 'row', paddingVertical: 0},
+  stackedDetails: {alignSelf: 'stretch', gap: 2},
+  inlineDetails: {flex: 1, gap: SPACE.xs},
+  photoWarning: {justifyContent: 'center'},
+});

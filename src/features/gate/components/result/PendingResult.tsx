@@ -1,0 +1,33 @@
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {AppText, FIXED_COLORS, SPACE} from '@/shared/design-system';
+
+import {FullScreenLayer} from '../FullScreenLayer';
+
+interface PendingResultProps {
+  backgroundColor: string;
+}
+
+export const PendingResult = ({backgroundColor}: PendingResultProps) => (
+  <FullScreenLayer backgroundColor={backgroundColor}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Checking"
+      style={styles.content}>
+      <ActivityIndicator aria-hidden size="large" color={FIXED_COLORS.white} />
+      <AppText variant="heading1" color="white">
+        Checking…
+      </AppText>
+    </View>
+  </FullScreenLayer>
+);
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'center',
+    flex: 1,
+    gap: SPACE.lg,
+    justifyContent: 'center',
+  },
+});
