@@ -1,4 +1,5 @@
 export {DayPicker} from './DayPicker';
+export {LastUpdated} from './LastUpdated';
 export {LinkList} from './LinkList';
 export {QueryFallback} from './QueryFallback';
 export {Screen} from './Screen';
