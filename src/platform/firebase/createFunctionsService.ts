@@ -25,13 +25,16 @@ const refusalSchema = z.object({details: z.object({reason: z.string()})});
  * token, and the server refuses it as signed out. Refreshing first keeps a
  * network fault distinct from a revoked session.
  */
-const ensureIdToken = async (auth: Auth): Promise<void> => {
+const ensureIdToken = async (
+  auth: Auth,
+  {forceRefresh = false} = {},
+): Promise<void> => {
   await auth.authStateReady();
   if (!auth.currentUser) {
     throw new RefusalError(REFUSALS.signInRequired);
   }
   try {
-    await auth.currentUser.getIdToken();
+    await auth.currentUser.getIdToken(forceRefresh);
   } catch (error) {
     const isRevoked =
       error instanceof FirebaseError &&
@@ -49,6 +52,10 @@ const toRefusalError = (error: unknown, auth: Auth): RefusalError | null => {
     ? null
     : new RefusalError(reason);
 };
+
+/** The SDK keeps sending an expired token if the phone's clock was set back. */
+const isTokenRejected = (error: unknown): boolean =>
+  error instanceof FirebaseError && error.code === 'functions/unauthenticated';
 
 export const createFunctionsService = (
   getConnection: () => FirebaseConnection,
@@ -69,7 +76,14 @@ export const createFunctionsService = (
       const {data} = await httpsCallable(functions, name)(request);
       return data;
     } catch (error) {
-      throw toRefusalError(error, auth) ?? error;
+      const refusal = toRefusalError(error, auth);
+      if (refusal) {
+        throw refusal;
+      }
+      if (isTokenRejected(error)) {
+        await ensureIdToken(auth, {forceRefresh: true});
+      }
+      throw error;
     }
   },
 });
