@@ -1,3 +1,3 @@
 <resources>
-    <color name="window_background">#0B0F14</color>
+    <color name="window_background">#0B0F17</color>
 </resources>
