@@ -3,6 +3,7 @@ import {toPersonId} from '@admin/import/documentIds';
 import {importDirectory} from '@admin/import/importDirectory';
 import {setSuspension} from '@admin/people/access';
 
+import {addDemoActivity} from './addDemoActivity';
 import {createDemoFiles} from './createDemoFiles';
 import {ALL_PEOPLE} from './data/people';
 import {runWithDirectory} from './importFiles';
@@ -45,5 +46,6 @@ export const loadDemoCampus = async ({
     );
     await setDemoPasswords(context);
     await setSuspension(context, DEMO_LOGINS.suspendedStudent.email, true);
+    await addDemoActivity(context);
   });
 };

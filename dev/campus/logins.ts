@@ -26,4 +26,9 @@ export const DEMO_LOGINS = {
     fullName: 'Rosa Delgado',
     description: 'Gate officer',
   },
+  freshOfficer: {
+    email: 'samuel.adeyemi@alderbrook.example',
+    fullName: 'Samuel Adeyemi',
+    description: 'Gate officer with no scans',
+  },
 } as const;

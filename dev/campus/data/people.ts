@@ -97,16 +97,12 @@ export const PEOPLE = {
     hairColor: 'brown',
     accessory: 'earrings',
   }),
-  eventOfficer: createOfficer(
-    '003865',
-    createIdentity('Samuel Adeyemi', 'samuel.adeyemi'),
-    {
-      skinTone: 'deep',
-      hairstyle: 'crop',
-      hairColor: 'gray',
-      accessory: 'beard',
-    },
-  ),
+  freshOfficer: createOfficer('003865', DEMO_LOGINS.freshOfficer, {
+    skinTone: 'deep',
+    hairstyle: 'crop',
+    hairColor: 'gray',
+    accessory: 'beard',
+  }),
 };
 
 export const OTHER_STUDENTS = [

@@ -1,0 +1,116 @@
+import {randomUUID} from 'node:crypto';
+
+import {addDays, subMinutes} from 'date-fns';
+
+import type {AdminContext} from '@admin/context';
+import {toPersonId, toTicketId} from '@admin/import/documentIds';
+import type {CallableName, RequestOf, Subject} from '@contract';
+import {HANDLERS} from '@functions/handlers';
+import {toCampusDate} from '@functions/time/campusTime';
+import {signToken} from '@functions/tokens/signing';
+
+import {EVENT_IDS} from './data/events';
+import {OTHER_STUDENTS, PEOPLE} from './data/people';
+
+/** Only signs tokens that this module scans at once. */
+const SIGNING_SECRET = randomUUID();
+
+/** Returns a function that runs a real handler as `person` at `nowMs`. */
+const createCaller =
+  ({store, timeZone}: AdminContext, person: {id: string}, nowMs = Date.now()) =>
+  <Name extends CallableName>(name: Name, request: RequestOf<Name>) =>
+    HANDLERS[name](
+      {
+        store,
+        timeZone,
+        nowMs,
+        signingSecret: SIGNING_SECRET,
+        passPageUrl: '',
+        callerId: toPersonId(person.id),
+        signedInAtMs: Date.now(),
+        invocationId: randomUUID(),
+      },
+      request,
+    );
+
+const getPastTimeMs = (minutesAgo: number) =>
+  subMinutes(Date.now(), minutesAgo).getTime();
+
+const addScan = (
+  context: AdminContext,
+  subject: Subject,
+  minutesAgo: number,
+) => {
+  const nowMs = getPastTimeMs(minutesAgo);
+  const {token} = signToken(subject, nowMs, SIGNING_SECRET);
+  const call = createCaller(context, PEOPLE.officer, nowMs);
+  return call('verifyScan', {token, gateId: 'gate-1'});
+};
+
+const addPass = async (
+  context: AdminContext,
+  eventId: string,
+  label: string,
+  minutesAgo: number,
+) => {
+  const call = createCaller(context, PEOPLE.student, getPastTimeMs(minutesAgo));
+  const ticketId = toTicketId({eventId, ownerId: PEOPLE.student.id});
+  const {pass} = await call('createGuestPass', {ticketId, label});
+  return pass.id;
+};
+
+/** Leaves a pass in every state, and room for another on both tickets. */
+const addPasses = async (context: AdminContext) => {
+  await addPass(context, EVENT_IDS.ahead, 'Grandma Ada', 300);
+  const checkedInPassId = await addPass(
+    context,
+    EVENT_IDS.underWay,
+    'Chidi',
+    200,
+  );
+  const revokedPassId = await addPass(context, EVENT_IDS.underWay, 'Tom', 190);
+  await addPass(context, EVENT_IDS.underWay, 'Aunt Ngozi', 180);
+
+  await createCaller(context, PEOPLE.student)('revokeGuestPass', {
+    passId: revokedPassId,
+  });
+  await addScan(
+    context,
+    {subjectType: 'guest_pass', subjectId: checkedInPassId},
+    24,
+  );
+};
+
+const addScans = async (context: AdminContext) => {
+  const ticketId = toTicketId({
+    eventId: EVENT_IDS.underWay,
+    ownerId: PEOPLE.classmate.id,
+  });
+  await addScan(context, {subjectType: 'ticket', subjectId: ticketId}, 41);
+
+  const cardHolders = [...OTHER_STUDENTS.slice(0, 3), PEOPLE.suspendedStudent];
+  for (const [index, {id}] of cardHolders.entries()) {
+    await addScan(
+      context,
+      {subjectType: 'user', subjectId: toPersonId(id)},
+      4 + index * 5,
+    );
+  }
+};
+
+const addBooking = (context: AdminContext) =>
+  createCaller(context, PEOPLE.student)('bookSlot', {
+    courtId: 'tennis',
+    date: toCampusDate(addDays(Date.now(), 2).getTime(), context.timeZone),
+    startHour: 17,
+  });
+
+/** Adds guest passes, scans and a booking, unless the campus already has a pass. */
+export const addDemoActivity = async (context: AdminContext): Promise<void> => {
+  const passes = await context.store.guestPasses.limit(1).get();
+  if (passes.empty) {
+    await addPasses(context);
+    await addScans(context);
+    await addBooking(context);
+  }
+};
