@@ -12,7 +12,7 @@ const READ_CONCURRENCY = 4;
 export type DocumentsById<Document> = Map<string, Document>;
 
 /** Reads the documents with `ids`. The result omits those that do not exist. */
-export const readDocuments = async <Document extends DocumentData>(
+export const readDocumentsById = async <Document extends DocumentData>(
   collection: CollectionReference<Document, Document>,
   ids: string[],
   options: ReadOptions = {},

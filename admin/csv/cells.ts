@@ -2,6 +2,7 @@
  * Schemas that parse one trimmed, non-empty cell. Each error message completes
  * a sentence that starts with the cell's text.
  */
+import {uniq} from 'es-toolkit';
 import {z} from 'zod';
 
 import {idSchema, LIMITS} from '@contract';
@@ -9,6 +10,8 @@ import {idSchema, LIMITS} from '@contract';
 import {IMPORT_LIMITS} from '../limits';
 
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+const NUMBER_PATTERN = /^\+?(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d+)?$/;
+const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 const WEEKDAY_NAMES = [
   'monday',
   'tuesday',
@@ -30,7 +33,15 @@ const createTextCell = (maxLength: number) =>
     .max(maxLength, {
       error: `is longer than ${maxLength} characters`,
       abort: true,
+    })
+    .refine(text => !SPREADSHEET_ERROR.test(text), {
+      error:
+        'is a formula error. Correct it in the spreadsheet and export it again',
+      abort: true,
     });
+
+/** For keywords and numbers, where case and full-width forms carry no meaning. */
+const normalizedCell = z.string().normalize('NFKC').toLowerCase();
 
 export const textCell = createTextCell(IMPORT_LIMITS.maxTextLength);
 
@@ -47,7 +58,7 @@ export const documentIdCell = codeCell.refine(
 );
 
 export const documentIdListCell = textCell
-  .transform(text => [...new Set(text.split(/\s+/))].sort())
+  .transform(text => uniq(text.split(' ')).sort())
   .refine(
     ids => ids.every(id => idSchema.safeParse(id).success),
     'is not a list of ids separated by spaces',
@@ -57,13 +68,12 @@ export const emailCell = textCell
   .toLowerCase()
   .pipe(z.email('is not an email address'));
 
-export const booleanCell = z.stringbool({error: 'is not yes or no'});
+export const booleanCell = normalizedCell.pipe(
+  z.stringbool({error: 'is not yes or no'}),
+);
 
 export const createEnumCell = <Option extends string>(options: Option[]) =>
-  z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(options, `is not one of: ${options.join(', ')}`));
+  normalizedCell.pipe(z.enum(options, `is not one of: ${options.join(', ')}`));
 
 export const createUrlCell = (protocols: string[]) =>
   createTextCell(IMPORT_LIMITS.maxUrlLength).pipe(
@@ -74,36 +84,39 @@ export const createUrlCell = (protocols: string[]) =>
     }),
   );
 
-/** Accepts a decimal point or a decimal comma. */
-export const createDecimalCell = (min: number, max: number) => {
-  const error = `is not a number from ${min} to ${max}`;
-  return z
-    .string()
-    .regex(/^\+?\d*[.,]?\d+$/, error)
-    .transform(text => Number(text.replace(',', '.')))
-    .pipe(z.number(error).min(min, error).max(max, error));
-};
+/** Accepts a decimal point or a decimal comma. Returns NaN for any other text. */
+const parseNumber = (text: string): number =>
+  NUMBER_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;
+
+export const createDecimalCell = (min: number, max: number) =>
+  normalizedCell
+    .transform(parseNumber)
+    .refine(
+      value => value >= min && value <= max,
+      `is not a number from ${min} to ${max}`,
+    );
 
 export const createIntegerCell = (min: number, max: number) =>
   createDecimalCell(min, max).pipe(z.int('is not a whole number'));
 
+/** Accepts `8` or `08:00`. */
+export const createHourCell = (min: number, max: number) =>
+  z
+    .string()
+    .transform(text => text.replace(/(:00){1,2}$/, ''))
+    .pipe(createIntegerCell(min, max));
+
 /** Returns 1 for Monday to 7 for Sunday, or 0 if `text` is no weekday. */
 const parseWeekday = (text: string): number =>
-  /^0?[1-7]$/.test(text)
-    ? Number(text)
-    : WEEKDAY_NAMES.findIndex(
-        name => text.length > 1 && name.startsWith(text),
-      ) + 1;
+  WEEKDAY_NAMES.findIndex(
+    (name, index) =>
+      parseNumber(text) === index + 1 ||
+      (text.length > 1 && name.startsWith(text)),
+  ) + 1;
 
-export const weekdayCell = z
-  .string()
-  .toLowerCase()
+export const weekdayCell = normalizedCell
   .transform(parseWeekday)
-  .pipe(
-    z
-      .number()
-      .min(
-        1,
-        'is not a weekday. Write 1 (Monday) to 7 (Sunday), or a name such as Mon',
-      ),
+  .refine(
+    weekday => weekday > 0,
+    'is not a weekday. Write 1 (Monday) to 7 (Sunday), or a name such as Mon',
   );

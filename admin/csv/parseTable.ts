@@ -8,6 +8,9 @@ import {findHeader, type Header} from './header';
 import {parseRecords, type CsvRecord} from './records';
 import {IMPORT_LIMITS} from '../limits';
 
+/** Includes the text that database exports write for a missing value. */
+const EMPTY_CELLS = ['', 'NULL', '\\N'];
+
 /** Receives null for an empty cell, and no key for an absent column. */
 export type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
 
@@ -57,11 +60,15 @@ const decodeLines = (bytes: Uint8Array): string[] => {
   return lines;
 };
 
+/** Returns null for an empty cell. Pasted tabs and no-break spaces become one space. */
+const cleanCell = (cell = ''): string | null =>
+  EMPTY_CELLS.includes(cell) ? null : cell.replace(/[\t\u00A0 ]+/g, ' ');
+
 const mapCellsToColumns = (cells: string[], header: Header): CellsByColumn => {
   const cellsByColumn: CellsByColumn = {};
   header.columns.forEach((column, index) => {
     if (column) {
-      cellsByColumn[column] = cells[index] || null;
+      cellsByColumn[column] = cleanCell(cells[index]);
     }
   });
   return cellsByColumn;

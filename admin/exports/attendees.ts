@@ -13,7 +13,7 @@ import {
 import {formatCampusTime} from './formatCampusTime';
 import type {ExportTable} from './writeCsv';
 import type {AdminContext} from '../context';
-import {queryDocuments, readDocuments} from '../readDocuments';
+import {queryDocuments, readDocumentsById} from '../readDocuments';
 
 const COLUMNS = [
   'name',
@@ -56,7 +56,7 @@ const readTickets = async (store: Store, eventId: string) => {
     queryDocuments(store.tickets.where('eventId', '==', eventId)),
     queryDocuments(store.guestPasses.where('eventId', '==', eventId)),
   ]);
-  const owners = await readDocuments(
+  const owners = await readDocumentsById(
     store.people,
     [...tickets.values()].map(({ownerId}) => ownerId),
   );

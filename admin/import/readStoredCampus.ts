@@ -4,7 +4,7 @@ import {toCourseId, toEventId, toPersonId, toTicketId} from './documentIds';
 import type {Source} from './readSource';
 import {
   queryDocuments,
-  readDocuments,
+  readDocumentsById,
   type DocumentsById,
 } from '../readDocuments';
 
@@ -19,7 +19,7 @@ const readPeople = (store: Store, {tables, photoFiles}: Source) => {
     ...tables.tickets.rows.map(({values}) => values.ownerId),
     ...photoFiles.map(file => file.personSourceId),
   ];
-  return readDocuments(store.people, sourceIds.map(toPersonId));
+  return readDocumentsById(store.people, sourceIds.map(toPersonId));
 };
 
 /** Never reads the `data:` URLs, which are up to 40 KB each. */
@@ -31,8 +31,10 @@ const readPhotos = async (store: Store, {tables, photoFiles}: Source) => {
     ...photoFiles.map(file => file.personSourceId),
   ].map(toPersonId);
   const photoDigests: DocumentsById<Pick<PhotoDocument, 'sourceDigest'>> =
-    await readDocuments(store.photos, personIds, {fieldMask: ['sourceDigest']});
-  const linkedPhotos = await readDocuments(
+    await readDocumentsById(store.photos, personIds, {
+      fieldMask: ['sourceDigest'],
+    });
+  const linkedPhotos = await readDocumentsById(
     store.photos,
     personIds.filter(id => photoDigests.get(id)?.sourceDigest === null),
   );
@@ -62,11 +64,11 @@ export const readStoredCampus = async (store: Store, source: Source) => {
     people: await readPeople(store, source),
     ...(await readPhotos(store, source)),
     semesters: await queryDocuments(store.semesters),
-    courses: await readDocuments(store.courses, courseIds),
-    transcripts: await readDocuments(store.transcripts, transcriptIds),
+    courses: await readDocumentsById(store.courses, courseIds),
+    transcripts: await readDocumentsById(store.transcripts, transcriptIds),
     gates: await queryDocuments(store.gates),
-    events: await readDocuments(store.events, eventIds),
-    tickets: await readDocuments(store.tickets, ticketIds),
+    events: await readDocumentsById(store.events, eventIds),
+    tickets: await readDocumentsById(store.tickets, ticketIds),
     courts: await queryDocuments(store.courts),
     links: await queryDocuments(store.links),
   };

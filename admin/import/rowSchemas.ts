@@ -11,6 +11,7 @@ import {
   codeCell,
   createDecimalCell,
   createEnumCell,
+  createHourCell,
   createIntegerCell,
   createUrlCell,
   documentIdCell,
@@ -128,8 +129,8 @@ export const createRowSchemas = (timeZone: string) => {
         id: documentIdCell,
         name: textCell,
         sport: textCell,
-        openHour: createIntegerCell(0, 23),
-        closeHour: createIntegerCell(1, 24),
+        openHour: createHourCell(0, 23),
+        closeHour: createHourCell(1, 24),
       })
       .check(requireOrder('openHour', 'closeHour')),
     links: z.object({
