@@ -33,6 +33,7 @@ const renderBody = (campusName: string): string => `
       </svg>
       <p id="countdownText" role="timer"></p>
     </div>
+    <p id="hint" class="hint">Show this page at the entrance, not a screenshot.</p>
   </div>
   <div role="status">
     <div id="notice" class="notice" hidden>
@@ -49,8 +50,7 @@ const renderBody = (campusName: string): string => `
     <div id="doorsRow"><dt>Doors open</dt><dd id="doorsOpenTime"></dd></div>
     <div><dt>Where</dt><dd><bdi id="venue"></bdi></dd></div>
   </dl>
-</main>
-<footer id="hint" hidden>Open this page at the entrance. The code keeps changing, so a screenshot will not work.</footer>`;
+</main>`;
 
 /** Returns the page, and a policy that allows only its inline script and styles. */
 export const renderDocument = (campus: Campus, assets: PassPageAssets) => {

@@ -49,3 +49,14 @@ export const fetchIdToken = async (
   }
   return idToken;
 };
+
+/** Makes the request that the pass page makes when `link` is opened. */
+export const fetchPassView = async (link: string) => {
+  const [pageUrl = '', linkSecret] = link.split('#');
+  const response = await fetch(pageUrl, {
+    method: 'POST',
+    headers: {'Content-Type': 'application/json'},
+    body: JSON.stringify({linkSecret}),
+  });
+  return response.json();
+};

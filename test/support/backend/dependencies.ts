@@ -34,7 +34,7 @@ export const createDependencies = ({
   getNowMs,
 }: DependencyOptions): Dependencies => ({
   store,
-  campus: {...campusConfig, name: 'Alder Bay University', timeZone},
+  campus: {...campusConfig, name: 'Alderbrook University', timeZone},
   getNowMs,
   getSigningSecret: () => signingSecret,
   getPassPageUrl: host => `http://${host}${FUNCTIONS_PATH}/passPage`,

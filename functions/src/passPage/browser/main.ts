@@ -10,7 +10,7 @@ const CHECKED_IN_POLL_DELAY_MS = 30_000;
 let state: PageState = {
   view: null,
   receivedAtMs: 0,
-  isAgeUnknown: false,
+  receivedAtWallMs: 0,
   isOffline: false,
 };
 let latestRequestNumber = 0;
@@ -45,8 +45,12 @@ const refreshView = async (): Promise<void> => {
   }
 
   if (view) {
-    const receivedAtMs = performance.now();
-    updateState({view, receivedAtMs, isAgeUnknown: false, isOffline: false});
+    updateState({
+      view,
+      receivedAtMs: performance.now(),
+      receivedAtWallMs: Date.now(),
+      isOffline: false,
+    });
   } else {
     updateState({isOffline: true});
   }
@@ -57,11 +61,21 @@ const refreshView = async (): Promise<void> => {
   }
 };
 
+/** The monotonic clock can stop while a phone sleeps; the wall clock does not. */
+const addSleepTimeToAge = (): void => {
+  const wallAgeMs = Date.now() - state.receivedAtWallMs;
+  // A negative age means that the clock was changed, so assume the code expired.
+  const ageMs = wallAgeMs < 0 ? Infinity : wallAgeMs;
+  updateState({
+    receivedAtMs: Math.min(state.receivedAtMs, performance.now() - ageMs),
+  });
+};
+
 document.addEventListener('visibilitychange', () => {
   if (document.hidden) {
     window.clearTimeout(refreshTimer);
   } else {
-    updateState({isAgeUnknown: true});
+    addSleepTimeToAge();
     void refreshView();
   }
 });

@@ -6,8 +6,8 @@ export interface PageState {
   view: PassView | null;
   /** When `view` arrived, on the monotonic clock of `performance.now()`. */
   receivedAtMs: number;
-  /** The monotonic clock can stop while a phone sleeps, so waking sets this. */
-  isAgeUnknown: boolean;
+  /** When `view` arrived, on the wall clock of `Date.now()`. */
+  receivedAtWallMs: number;
   isOffline: boolean;
 }
 
@@ -33,7 +33,7 @@ const getCountdown = ({refreshInMs}: PassCode, ageMs: number): Countdown => {
 };
 
 export const getPageContent = (
-  {view, receivedAtMs, isAgeUnknown, isOffline}: PageState,
+  {view, receivedAtMs, isOffline}: PageState,
   monotonicNowMs: number,
 ): PageContent => {
   const base = {details: view?.details ?? null, token: null, countdown: null};
@@ -46,14 +46,12 @@ export const getPageContent = (
 
   const {token, expiresInMs} = view.code;
   const ageMs = monotonicNowMs - receivedAtMs;
-  const mayBeExpired = isAgeUnknown || ageMs > expiresInMs;
+  const isExpired = ageMs > expiresInMs;
   if (isOffline) {
-    const notice = mayBeExpired
-      ? NOTICES.offlineWithExpiredCode
-      : NOTICES.offline;
+    const notice = isExpired ? NOTICES.offlineWithExpiredCode : NOTICES.offline;
     return {...base, token, notice};
   }
-  if (mayBeExpired) {
+  if (isExpired) {
     return {...base, notice: NOTICES.loading};
   }
   return {

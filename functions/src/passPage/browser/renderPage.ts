@@ -80,7 +80,7 @@ export const renderPage = ({
   setVisibility('event', details !== null);
   setVisibility('details', details !== null);
   setVisibility('code', token !== null);
-  setVisibility('hint', token !== null);
+  setVisibility('hint', countdown !== null);
   setVisibility('countdown', countdown !== null);
   setVisibility('notice', notice !== null);
 

@@ -13,10 +13,10 @@
 @media (prefers-color-scheme: dark) {
   :root {
     --page: #0b0f17;
-    --card: #171d29;
+    --card: #161c28;
     --text: #f3f4f6;
-    --text-muted: #b0b8c5;
-    --line: #323b4b;
+    --text-muted: #aeb6c4;
+    --line: #2c3547;
     --success: #4ade80;
     --warning: #fbbf24;
     --danger: #fca5a5;
@@ -49,13 +49,6 @@ h2 {
   min-width: 0;
   font-size: 1.5rem;
   line-height: 1.2;
-}
-
-footer {
-  padding: 16px 8px 8px;
-  color: var(--text-muted);
-  font-size: 1.125rem;
-  text-align: center;
 }
 
 .stub {
@@ -124,9 +117,8 @@ footer {
   display: flex;
   align-items: center;
   justify-content: center;
-  padding: 12px 0 20px;
-  color: var(--text-muted);
-  font-size: 1.125rem;
+  padding: 12px 0 4px;
+  font-weight: 600;
 }
 
 .countdown svg {
@@ -141,6 +133,13 @@ footer {
 
 .countdown circle + circle {
   stroke: var(--brand);
+}
+
+.hint {
+  padding-bottom: 20px;
+  color: var(--text-muted);
+  font-size: 1.125rem;
+  text-align: center;
 }
 
 .notice {

@@ -1,0 +1,223 @@
+import {
+  addCheckpoint,
+  addTicketHolder,
+  createTestCampus,
+} from '../support/backend';
+import {openPage, waitFor} from '../support/browser';
+
+const SMALL_PHONE = {width: 320, height: 568};
+const COUNTDOWN = /^New code in \d+ s$/;
+
+let campus;
+
+beforeAll(async () => {
+  campus = await createTestCampus({timeZone: 'America/New_York'});
+});
+
+beforeEach(() => campus.clock.setTime('2027-06-12T14:30:00Z'));
+
+afterAll(() => campus.close());
+
+const addSharedPass = async (label = 'Grandma Rose') => {
+  const holder = await addTicketHolder(campus, {
+    doorsOpenAt: '2027-06-12T13:15:00.000Z',
+    startsAt: '2027-06-12T14:00:00.000Z',
+    endsAt: '2027-06-12T17:00:00.000Z',
+  });
+  const pass = await campus.addPass(holder.student, holder.ticket, label);
+  return {...holder, pass};
+};
+
+const elapseSeconds = async (guest, seconds) => {
+  campus.clock.advanceSeconds(seconds);
+  await guest.fastForward(seconds * 1000);
+};
+
+const waitForNewCode = (guest, previousCode) =>
+  waitFor(async () => {
+    const code = await guest.readQrCode();
+    expect(code).not.toBe(previousCode);
+    return code;
+  });
+
+/** Moves the page's wall clock and leaves its monotonic clock alone. */
+const shiftWallClock = async ({page}, shiftMs) =>
+  page.clock.setSystemTime((await page.evaluate('Date.now()')) + shiftMs);
+
+const getHorizontalOverflow = ({page}) =>
+  page.evaluate('document.documentElement.scrollWidth - window.innerWidth');
+
+test('shows the pass in campus time, on a phone in another time zone', async () => {
+  const {pass, student} = await addSharedPass();
+
+  const guest = await openPage(pass.link, {timeZone: 'Asia/Tokyo'});
+
+  await guest.expectText(
+    'Graduation Ceremony',
+    'Great Hall',
+    'Saturday 12 June 2027',
+    '10:00 – 13:00',
+    '09:15',
+    'Grandma Rose',
+    student.fullName,
+    COUNTDOWN,
+  );
+});
+
+test('its QR code admits the guest, and the page then says so', async () => {
+  const {pass} = await addSharedPass();
+  const {scanText} = await addCheckpoint(campus, 'Gate 2');
+  const guest = await openPage(pass.link, {viewport: SMALL_PHONE});
+
+  const verdict = await scanText(await guest.readQrCode());
+  await elapseSeconds(guest, 30);
+
+  expect(verdict).toMatchObject({
+    result: 'granted',
+    guestLabel: 'Grandma Rose',
+  });
+  await guest.expectText('Checked in', /^12 June at 10:3\d, Gate 2$/);
+  await guest.expectNoText(COUNTDOWN);
+});
+
+test('rotates the code after 30 seconds', async () => {
+  const {pass} = await addSharedPass();
+  const guest = await openPage(pass.link);
+  const firstCode = await guest.readQrCode();
+
+  await elapseSeconds(guest, 30);
+
+  await waitForNewCode(guest, firstCode);
+  await guest.expectText(/^New code in (30|2\d) s$/);
+});
+
+test("keeps counting down when the phone's clock jumps by a day", async () => {
+  const {pass} = await addSharedPass();
+  const guest = await openPage(pass.link);
+  await guest.expectText(COUNTDOWN);
+
+  await shiftWallClock(guest, 86_400_000);
+  await guest.page.clock.runFor(1000);
+
+  expect(await guest.readText()).toMatch(/New code in [12]\d s/);
+});
+
+test('hides the old code on waking, until a new one arrives', async () => {
+  const {pass} = await addSharedPass();
+  const guest = await openPage(pass.link);
+  const oldCode = await guest.readQrCode();
+  const heldRoutes = [];
+  await guest.page.route('**/passPage', route => heldRoutes.push(route), {
+    times: 1,
+  });
+
+  campus.clock.advanceSeconds(600);
+  await shiftWallClock(guest, 600_000);
+  await guest.page.evaluate(
+    "document.dispatchEvent(new Event('visibilitychange'))",
+  );
+
+  await guest.expectText('Loading your pass…');
+  expect(await guest.page.getByRole('img').count()).toBe(0);
+  await waitFor(() => expect(heldRoutes).toHaveLength(1));
+  await heldRoutes[0].continue();
+  await waitForNewCode(guest, oldCode);
+});
+
+test('marks a code that expired offline, and renews it when the network returns', async () => {
+  const {pass} = await addSharedPass();
+  const guest = await openPage(pass.link);
+  const oldCode = await guest.readQrCode();
+
+  await guest.page.context().setOffline(true);
+  await guest.expectText('You are offline');
+  await elapseSeconds(guest, 61);
+  await guest.expectText('offline – may be refused');
+  expect(await guest.readQrCode()).toBe(oldCode);
+
+  await guest.page.context().setOffline(false);
+  await waitForNewCode(guest, oldCode);
+  await guest.expectNoText(/offline/);
+});
+
+test('loads nothing from elsewhere, and keeps the secret out of URLs', async () => {
+  const {pass} = await addSharedPass();
+  const guest = await openPage('about:blank');
+  const requestUrls = new Set();
+  guest.page.on('request', request => requestUrls.add(request.url()));
+
+  await guest.page.goto(pass.link);
+  await guest.expectText(COUNTDOWN);
+
+  expect([...requestUrls]).toEqual([`${campus.functionsUrl}/passPage`]);
+});
+
+test('shows the second pass when its link opens in the same tab', async () => {
+  const {pass, student, ticket} = await addSharedPass();
+  const secondPass = await campus.addPass(student, ticket, 'Grandpa Joe');
+  const guest = await openPage(pass.link);
+  await guest.expectText('Grandma Rose');
+
+  await guest.page.evaluate(`location.href = '${secondPass.link}'`);
+
+  await guest.expectText('Grandpa Joe');
+  expect(await guest.readQrCode()).toContain(secondPass.id);
+});
+
+test.each(['<b>Gran</b> & "Pa"', '祖母'.repeat(20), 'جدتي'.repeat(10)])(
+  'shows the label %s as typed',
+  async label => {
+    const {pass} = await addSharedPass(label);
+
+    const guest = await openPage(pass.link, {viewport: SMALL_PHONE});
+
+    await guest.expectText(label);
+    expect(await getHorizontalOverflow(guest)).toBe(0);
+  },
+);
+
+describe.each(['light', 'dark'])(
+  'in the %s theme at 320 points',
+  colorScheme => {
+    test.each([
+      ['unused', COUNTDOWN, () => {}],
+      [
+        'checked in',
+        'Checked in',
+        async ({pass}) =>
+          (await addCheckpoint(campus)).scan('guest_pass', pass),
+      ],
+      [
+        'revoked',
+        'Pass revoked',
+        ({student, pass}) => student.call('revokeGuestPass', {passId: pass.id}),
+      ],
+      ['ended', 'Event has ended', () => campus.clock.advanceSeconds(86_400)],
+      [
+        'cancelled',
+        'Ticket cancelled',
+        ({ticket}) => ticket.update({isCancelled: true}),
+      ],
+      [
+        'unknown',
+        'Pass not found',
+        ({pass}) => campus.store.guestPasses.doc(pass.id).delete(),
+      ],
+    ])(
+      'the %s state is explained, accessible and unclipped',
+      async (_state, expectedText, enterState) => {
+        const sharedPass = await addSharedPass();
+        await enterState(sharedPass);
+
+        const guest = await openPage(sharedPass.pass.link, {
+          colorScheme,
+          viewport: SMALL_PHONE,
+        });
+
+        await guest.expectText(expectedText);
+        expect(await guest.findAxeViolations()).toEqual([]);
+        expect(await getHorizontalOverflow(guest)).toBe(0);
+      },
+    );
+  },
+);
