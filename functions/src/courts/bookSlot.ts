@@ -1,4 +1,4 @@
-import {REFUSALS} from '@contract';
+import {hasStarted, REFUSALS} from '@contract';
 
 import {
   getIdempotentId,
@@ -9,7 +9,6 @@ import {
 } from '../callable';
 import {deriveSlotId, upsertIfUnchanged, type BookingDocument} from '../store';
 import {requireBookable, requireOpenSlots} from './bookingRules';
-import {hasStarted} from './slots';
 
 export const bookSlot: Handler<'bookSlot'> = async (context, request) => {
   const {store, callerId, nowMs} = context;

@@ -1,8 +1,8 @@
-import {LIMITS, REFUSALS} from '@contract';
+import {hasStarted, LIMITS, REFUSALS} from '@contract';
 
 import {getCampusToday, Refusal, type CallContext} from '../callable';
 import type {CourtDocument, SlotDocument} from '../store';
-import {hasStarted, isInBookingWindow, listOpenSlots} from './slots';
+import {isInBookingWindow, listOpenSlots} from './slots';
 
 interface BookingAttempt {
   startsAt: string;

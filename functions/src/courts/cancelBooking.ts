@@ -1,10 +1,9 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
-import {REFUSALS} from '@contract';
+import {hasStarted, REFUSALS} from '@contract';
 
 import {readAsCaller, Refusal, type Handler} from '../callable';
 import {deriveSlotId} from '../store';
-import {hasStarted} from './slots';
 
 export const cancelBooking: Handler<'cancelBooking'> = async (
   context,

@@ -11,11 +11,6 @@ export const isInBookingWindow = (date: string, today: string): boolean => {
   return dayOffset >= 0 && dayOffset < LIMITS.bookingWindowDays;
 };
 
-export const hasStarted = (
-  {startsAt}: Pick<Slot, 'startsAt'>,
-  nowMs: number,
-): boolean => nowMs >= Date.parse(startsAt);
-
 /** Returns the slots of `court` on `date`, without an hour that a DST change skips. */
 export const listOpenSlots = (
   {openHour, closeHour}: CourtDocument,

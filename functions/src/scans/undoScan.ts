@@ -1,4 +1,4 @@
-import {LIMITS, REFUSALS} from '@contract';
+import {isInUndoWindow, REFUSALS} from '@contract';
 
 import {Refusal, type Handler} from '../callable';
 import {readOwnGrantedScan} from './readOwnGrantedScan';
@@ -9,7 +9,7 @@ export const undoScan: Handler<'undoScan'> = async (context, {scanId}) => {
   if (scan.undoneAt) {
     return {};
   }
-  if (nowMs - Date.parse(scan.scannedAt) > LIMITS.scanUndoSeconds * 1000) {
+  if (!isInUndoWindow(scan, nowMs)) {
     throw new Refusal('failed-precondition', REFUSALS.undoExpired);
   }
 
