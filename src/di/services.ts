@@ -7,6 +7,7 @@ type Unsubscribe = () => void;
 /** A changing value, in the shape that `useSyncExternalStore` takes. */
 export interface Observable<Value> {
   getValue: () => Value;
+  /** `onChange` may also be called when the value has not changed. */
   subscribe: (onChange: () => void) => Unsubscribe;
 }
 

@@ -25,7 +25,7 @@ export type StackParams = {
   TicketDetail: {ticketId: string};
   GuestPassCode: {ticketId: string; passId: string};
   Academic: undefined;
-  Schedule: undefined;
+  Schedule: {date: string} | undefined;
   Records: undefined;
   Courts: undefined;
   // Staff

@@ -53,8 +53,14 @@ export const openSession = async (
     }
   });
 
+  let wasForeground = services.isForeground.getValue();
   const unsubscribeFromForeground = services.isForeground.subscribe(() => {
-    if (services.isForeground.getValue()) {
+    const isForeground = services.isForeground.getValue();
+    if (isForeground === wasForeground) {
+      return;
+    }
+    wasForeground = isForeground;
+    if (isForeground) {
       serverClock.restoreFromWallClock();
     } else {
       serverClock.saveWallOffset();

@@ -43,7 +43,7 @@ export const SignInScreen = () => {
             onPress={() => navigation.navigate('GuestHome')}
           />
           <AppText variant="caption" color="secondary" isCentered>
-            Accounts are issued by the university. There is no sign-up.
+            Accounts are issued by the university.
           </AppText>
         </View>
       </ScrollView>

@@ -58,6 +58,6 @@ export const ServiceOverview = () => (
 );
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md},
-  tile: {flexGrow: 1, maxWidth: '100%', minWidth: '47%', padding: SPACE.md},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
+  tile: {flexGrow: 1, maxWidth: '100%', minWidth: '48.5%', padding: SPACE.md},
 });

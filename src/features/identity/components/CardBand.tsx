@@ -46,20 +46,27 @@ export const CardBand = ({user}: CardBandProps) => {
         </Svg>
       </View>
       <View style={styles.text}>
-        <AppText weight="bold" color="white" maxFontSizeMultiplier={1.5}>
+        <AppText weight="bold" color="white" maxFontSizeMultiplier={1.3}>
           {campus.name}
         </AppText>
-        <AppText variant="caption" weight="semiBold" color="white">
+        <AppText
+          variant="caption"
+          weight="semiBold"
+          color="white"
+          maxFontSizeMultiplier={1.3}>
           {user.isCardActive
             ? CARD_NAMES[user.role]
             : 'Card suspended. Contact the university.'}
         </AppText>
       </View>
-      {user.isCardActive ? (
-        <BrandMark size={32} color={FIXED_COLORS.white} />
-      ) : (
-        <Icon name="ban" size={28} color="white" />
-      )}
+      <View>
+        {' '}
+        {user.isCardActive ? (
+          <BrandMark size={32} color={FIXED_COLORS.white} />
+        ) : (
+          <Icon name="ban" size={28} color="white" />
+        )}
+      </View>
     </View>
   );
 };

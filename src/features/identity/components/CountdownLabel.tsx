@@ -3,13 +3,18 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '@/shared/design-system';
 import {useClockValue} from '@/shared/hooks';
 
+import type {Countdown} from '../hooks/useRotatingToken';
+
+const PREFIXES = {refresh: 'New code in', expiry: 'Valid for'};
+
 interface CountdownLabelProps {
-  /** On the server clock. */
-  endsAtMs: number;
+  countdown: Countdown;
 }
 
 /** A leaf component, so each second renders this text and nothing else. */
-export const CountdownLabel = ({endsAtMs}: CountdownLabelProps) => {
+export const CountdownLabel = ({
+  countdown: {target, endsAtMs},
+}: CountdownLabelProps) => {
   const remainingSeconds = useClockValue(nowMs =>
     Math.max(Math.ceil((endsAtMs - nowMs) / 1000), 0),
   );
@@ -22,8 +27,8 @@ export const CountdownLabel = ({endsAtMs}: CountdownLabelProps) => {
       isTabular
       style={styles.label}>
       {remainingSeconds > 0
-        ? `New code in ${remainingSeconds} s`
-        : 'Getting a new code…'}
+        ? `${PREFIXES[target]} ${remainingSeconds} s`
+        : 'Renewing…'}
     </AppText>
   );
 };

@@ -14,7 +14,7 @@ import {useTheme} from '@/shared/design-system';
 import {useIsScreenVisible} from '@/shared/hooks';
 import {useSession} from '@/shared/session';
 
-import {REFRESH_INTERVAL_MS} from '../hooks/useRotatingToken';
+import type {Countdown} from '../hooks/useRotatingToken';
 
 const SIZE = 24;
 const CIRCLE = {
@@ -29,12 +29,13 @@ const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface CountdownRingProps {
-  /** On the server clock. */
-  endsAtMs: number;
+  countdown: Countdown;
 }
 
 /** Animates on the UI thread, with no React render. */
-export const CountdownRing = ({endsAtMs}: CountdownRingProps) => {
+export const CountdownRing = ({
+  countdown: {durationMs, endsAtMs},
+}: CountdownRingProps) => {
   const {colors, tones} = useTheme();
   const {serverClock} = useSession();
   const isVisible = useIsScreenVisible();
@@ -48,7 +49,7 @@ export const CountdownRing = ({endsAtMs}: CountdownRingProps) => {
       return;
     }
     const remainingMs = Math.max(endsAtMs - serverClock.getNowMs(), 0);
-    elapsedFraction.set(1 - remainingMs / REFRESH_INTERVAL_MS);
+    elapsedFraction.set(1 - remainingMs / durationMs);
     elapsedFraction.set(
       withTiming(1, {
         duration: remainingMs,
@@ -58,7 +59,7 @@ export const CountdownRing = ({endsAtMs}: CountdownRingProps) => {
       }),
     );
     return () => cancelAnimation(elapsedFraction);
-  }, [elapsedFraction, endsAtMs, isVisible, serverClock]);
+  }, [durationMs, elapsedFraction, endsAtMs, isVisible, serverClock]);
 
   return (
     <View aria-hidden testID="countdown-ring" style={styles.ring}>

@@ -36,7 +36,7 @@ export const RotatingCode = ({
 
   return (
     <View style={styles.container}>
-      {state.token && !isLoading ? (
+      {state.token ? (
         <QrCode token={state.token} label={LABELS[subjectType]} size={size} />
       ) : (
         <View

@@ -2,7 +2,7 @@ import {AppText, Notice} from '@/shared/design-system';
 
 import {CountdownLabel} from './CountdownLabel';
 import {CountdownRing} from './CountdownRing';
-import {REFRESH_INTERVAL_MS, type TokenState} from '../hooks/useRotatingToken';
+import type {TokenState} from '../hooks/useRotatingToken';
 
 interface TokenStatusProps {
   state: TokenState;
@@ -10,15 +10,13 @@ interface TokenStatusProps {
 
 export const TokenStatus = ({state}: TokenStatusProps) => {
   switch (state.status) {
-    case 'valid': {
-      const endsAtMs = state.receivedAtMs + REFRESH_INTERVAL_MS;
+    case 'valid':
       return (
         <>
-          <CountdownRing endsAtMs={endsAtMs} />
-          <CountdownLabel endsAtMs={endsAtMs} />
+          <CountdownRing countdown={state.countdown} />
+          <CountdownLabel countdown={state.countdown} />
         </>
       );
-    }
     case 'loading':
       return (
         <AppText variant="bodySmall" color="secondary">

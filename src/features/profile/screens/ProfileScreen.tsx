@@ -17,7 +17,11 @@ export const ProfileScreen = () => {
     <Screen title="Profile" hasBackButton={isStaff} query={query}>
       <Card style={styles.summary}>
         <Portrait person={user} width={80} />
-        <AppText variant="heading2" isCentered style={styles.name}>
+        <AppText
+          variant="heading2"
+          isCentered
+          maxFontSizeMultiplier={1.2}
+          style={styles.name}>
           {user.fullName}
         </AppText>
         <View style={styles.badges}>
