@@ -18,6 +18,8 @@ const DATE_FORMATS = [
   'do MMMM yyyy',
   'MMMM do yyyy',
 ];
+/** Excludes what date-fns would guess at: `2027111`, and `J` for a month. */
+const DATE_PATTERN = /^\d{8}$|^((\d+|\w{3,})( |$)){3}$/;
 /** Excludes two-digit years, which date-fns parses as the first century. */
 const MIN_YEAR = 1900;
 
@@ -29,6 +31,9 @@ const DATE_TIME_PATTERN =
 /** Returns every distinct `YYYY-MM-DD` that `text` can mean. */
 const parseDateCandidates = (text: string): string[] => {
   const spacedText = text.replace(/[\s,./-]+/g, ' ');
+  if (!DATE_PATTERN.test(spacedText)) {
+    return [];
+  }
   return uniq(
     DATE_FORMATS.map(dateFormat => parse(spacedText, dateFormat, 0))
       .filter(date => date.getFullYear() >= MIN_YEAR)

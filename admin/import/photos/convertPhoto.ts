@@ -15,9 +15,14 @@ const openImage = (bytes: Buffer) =>
     limitInputPixels: IMPORT_LIMITS.maxPhotoMegapixels * 1_000_000,
   });
 
-/** Decodes all of `bytes` at a low resolution, and rejects if that fails. */
+/** Decodes all of `bytes` at a low resolution, and rejects unless it is a valid JPEG or PNG. */
 export const assertDecodable = async (bytes: Buffer): Promise<void> => {
-  await openImage(bytes).resize(16, 16, {fit: 'fill'}).raw().toBuffer();
+  const image = openImage(bytes);
+  const {format} = await image.metadata();
+  if (format !== 'jpeg' && format !== 'png') {
+    throw new Error(`its format is ${format}`);
+  }
+  await image.resize(16, 16, {fit: 'fill'}).raw().toBuffer();
 };
 
 /** Returns an upright JPEG without metadata, as a `data:` URL. */

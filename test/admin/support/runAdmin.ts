@@ -1,0 +1,32 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+import {text} from 'node:stream/consumers';
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
+
+export const SAMPLE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/sample-import');
+
+/** Starts the command line as one process, so that a signal reaches it. */
+export const spawnAdmin = (commandArguments: string[], environment = {}) =>
+  spawn(
+    process.execPath,
+    ['--import=tsx', 'admin/main.ts', ...commandArguments],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: {...process.env, ...environment},
+    },
+  );
+
+export const runAdmin = async (
+  commandArguments: string[],
+  environment = {},
+) => {
+  const child = spawnAdmin(commandArguments, environment);
+  const [stdout, stderr, [exitCode]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
+  return {stdout, stderr, exitCode};
+};
