@@ -1,5 +1,4 @@
 export {DayPicker} from './DayPicker';
-export {LastUpdated} from './LastUpdated';
 export {LinkList} from './LinkList';
 export {QueryFallback} from './QueryFallback';
 export {Screen} from './Screen';

@@ -5,6 +5,7 @@ export * from './useClock';
 export * from './useHardwareBack';
 export * from './useIsOnline';
 export * from './useIsScreenVisible';
+export * from './useIsTextLarge';
 export * from './useObservable';
 export * from './useOpenUrl';
 export * from './useProfile';

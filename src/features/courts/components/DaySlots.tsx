@@ -1,13 +1,14 @@
-import {LastUpdated, QueryFallback} from '@/shared/components';
+import {QueryFallback} from '@/shared/components';
 import {AppText, MessageCard, Section} from '@/shared/design-system';
-import {useCallableQuery, useCurrentMinuteMs} from '@/shared/hooks';
+import {useCurrentMinuteMs, type CallableQuery} from '@/shared/hooks';
 import {formatDate, shiftDate} from '@/shared/time';
-import type {Court} from '@contract';
+import type {Court, ReplyOf} from '@contract';
 
 import {SlotGrid} from './SlotGrid';
 import {formatHourRange, listFutureSlots, type CourtSlot} from '../model/slots';
 
 interface DaySlotsProps {
+  query: CallableQuery<ReplyOf<'getSlots'>>;
   court: Court;
   date: string;
   onChangeDate: (date: string) => void;
@@ -15,12 +16,12 @@ interface DaySlotsProps {
 }
 
 export const DaySlots = ({
+  query,
   court,
   date,
   onChangeDate,
   onPressSlot,
 }: DaySlotsProps) => {
-  const query = useCallableQuery('getSlots', {courtId: court.id, date});
   const slots = listFutureSlots(query.data?.slots ?? [], useCurrentMinuteMs());
 
   const emptyState = query.data ? (
@@ -43,7 +44,7 @@ export const DaySlots = ({
 
   return (
     <Section
-      title={formatDate(date, 'EEEE d MMM')}
+      title={formatDate(date)}
       trailing={
         <AppText variant="bodySmall" color="secondary">
           Open {formatHourRange(court.openHour, court.closeHour)}
@@ -57,7 +58,6 @@ export const DaySlots = ({
       ) : (
         emptyState
       )}
-      <LastUpdated query={query} />
     </Section>
   );
 };

@@ -1,19 +1,8 @@
-import {StyleSheet, View} from 'react-native';
-
-import {
-  Badge,
-  Button,
-  Row,
-  RowGroup,
-  Section,
-  SPACE,
-} from '@/shared/design-system';
-import {useToday} from '@/shared/hooks';
+import {Badge, Row, RowGroup, Section} from '@/shared/design-system';
 import {LIMITS} from '@contract';
 
-import {SlotSummary} from './SlotSummary';
+import {BookingRow} from './BookingRow';
 import {countFutureBookings, type MyBooking} from '../model/bookings';
-import {formatSlotPeriod} from '../model/slots';
 
 interface MyBookingsProps {
   bookings: MyBooking[];
@@ -21,7 +10,6 @@ interface MyBookingsProps {
 }
 
 export const MyBookings = ({bookings, onCancel}: MyBookingsProps) => {
-  const today = useToday();
   const futureCount = countFutureBookings(bookings);
 
   return (
@@ -37,43 +25,19 @@ export const MyBookings = ({bookings, onCancel}: MyBookingsProps) => {
         {bookings.length === 0 && (
           <Row
             title="No bookings yet."
-            subtitle="Tap a free slot to book an hour."
+            subtitle="Tap a free slot to book it."
             icon="calendar-outline"
             tone="gray"
           />
         )}
         {bookings.map(booking => (
-          <View key={booking.id} style={styles.row}>
-            <SlotSummary slot={booking} />
-            {booking.isInProgress ? (
-              <Badge label="In progress" style={styles.trailing} />
-            ) : (
-              <Button
-                label="Cancel"
-                accessibilityLabel={`Cancel ${booking.court.name}, ${formatSlotPeriod(booking, today)}`}
-                variant="plain"
-                tone="red"
-                isCompact
-                onPress={() => onCancel(booking)}
-                style={[styles.trailing, styles.cancelButton]}
-              />
-            )}
-          </View>
+          <BookingRow
+            key={booking.id}
+            booking={booking}
+            onCancel={() => onCancel(booking)}
+          />
         ))}
       </RowGroup>
     </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
-  trailing: {marginLeft: 'auto'},
-  cancelButton: {paddingHorizontal: 0},
-});

@@ -1,12 +1,10 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {SPACE} from '@/shared/design-system';
+import {useIsTextLarge} from '@/shared/hooks';
 import type {Slot} from '@contract';
 
 import {SlotTile} from './SlotTile';
-
-/** Above this font scale, "08:00" needs more than a quarter of a small screen. */
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.3;
 
 interface SlotGridProps {
   slots: Slot[];
@@ -14,8 +12,7 @@ interface SlotGridProps {
 }
 
 export const SlotGrid = ({slots, onPressSlot}: SlotGridProps) => {
-  const {fontScale} = useWindowDimensions();
-  const isTextLarge = fontScale > MAX_FOUR_COLUMN_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.grid}>

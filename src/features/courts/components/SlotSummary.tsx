@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, SPACE} from '@/shared/design-system';
-import {useToday} from '@/shared/hooks';
+import {useIsTextLarge, useToday} from '@/shared/hooks';
 
 import {SportTile} from './SportTile';
 import {formatSlotPeriod, type CourtSlot} from '../model/slots';
@@ -12,10 +12,11 @@ interface SlotSummaryProps {
 
 export const SlotSummary = ({slot}: SlotSummaryProps) => {
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View accessible style={styles.summary}>
-      <SportTile sport={slot.court.sport} />
+      {!isTextLarge && <SportTile sport={slot.court.sport} />}
       <View style={styles.text}>
         <AppText weight="semiBold">{slot.court.name}</AppText>
         <AppText variant="bodySmall" color="secondary">
@@ -31,7 +32,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: SPACE.md,
-    maxWidth: '100%',
   },
-  text: {flexShrink: 1},
+  text: {flex: 1},
 });

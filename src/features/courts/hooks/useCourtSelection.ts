@@ -1,22 +1,20 @@
 import {useState} from 'react';
 
-import {useToday} from '@/shared/hooks';
+import {useCallableQuery, useToday} from '@/shared/hooks';
 import type {Court} from '@contract';
 
 import {listBookableDates} from '../model/slots';
 
-/** Defaults to the first court, and to today once the selected date has passed. */
-export const useCourtSelection = (courts: Court[]) => {
+/** Holds the selected court and date. A date that has passed resets to today. */
+export const useCourtSelection = (courts: Court[], defaultCourt: Court) => {
   const today = useToday();
   const dates = listBookableDates(today);
-  const [courtId, setCourtId] = useState<string>();
+  const [selectedCourtId, setCourtId] = useState(defaultCourt.id);
   const [selectedDate, setDate] = useState(today);
 
-  return {
-    court: courts.find(({id}) => id === courtId) ?? courts[0],
-    setCourtId,
-    dates,
-    date: dates.includes(selectedDate) ? selectedDate : today,
-    setDate,
-  };
+  const court = courts.find(({id}) => id === selectedCourtId) ?? defaultCourt;
+  const date = dates.includes(selectedDate) ? selectedDate : today;
+  const slotsQuery = useCallableQuery('getSlots', {courtId: court.id, date});
+
+  return {court, setCourtId, dates, date, setDate, slotsQuery};
 };

@@ -1,81 +1,38 @@
-import {useState} from 'react';
-
-import {DayPicker, QueryFallback, Screen} from '@/shared/components';
+import {QueryFallback, Screen} from '@/shared/components';
 import {MessageCard} from '@/shared/design-system';
+import {useCallableQuery, useCurrentMinuteMs} from '@/shared/hooks';
 
-import {BookSlotSheet} from '../components/BookSlotSheet';
-import {CancelBookingSheet} from '../components/CancelBookingSheet';
-import {CourtPicker} from '../components/CourtPicker';
-import {DaySlots} from '../components/DaySlots';
-import {MyBookings} from '../components/MyBookings';
-import {useCourts} from '../hooks/useCourts';
-import {useCourtSelection} from '../hooks/useCourtSelection';
-import {findBooking, type MyBooking} from '../model/bookings';
-import type {CourtSlot} from '../model/slots';
+import {LoadedCourtsScreen} from './LoadedCourtsScreen';
+import {listMyBookings} from '../model/bookings';
 
 export const CourtsScreen = () => {
-  const {query, courts, bookings, refreshCourtsAndSlots} = useCourts();
-  const {court, setCourtId, dates, date, setDate} = useCourtSelection(courts);
-  const [slotToBook, setSlotToBook] = useState<CourtSlot | null>(null);
-  const [bookingToCancel, setBookingToCancel] = useState<MyBooking | null>(
-    null,
-  );
+  const query = useCallableQuery('listCourts', {});
+  const nowMs = useCurrentMinuteMs();
+  const firstCourt = query.data?.courts[0];
 
-  const handleSlotPress = (slot: CourtSlot) => {
-    const booking = findBooking(bookings, slot);
-    if (booking) {
-      setBookingToCancel(booking);
-    } else {
-      setSlotToBook(slot);
-    }
-  };
-
-  const emptyState = query.data ? (
-    <MessageCard
-      icon="tennisball-outline"
-      title="No courts yet."
-      message="When the university opens its courts for booking, they appear here."
-    />
-  ) : (
-    <QueryFallback
-      query={query}
-      errorTitle="Couldn't load the courts"
-      skeletonHeights={[110, 72, 248]}
-    />
-  );
-
+  if (query.data && firstCourt) {
+    return (
+      <LoadedCourtsScreen
+        courtsQuery={query}
+        courts={query.data.courts}
+        defaultCourt={firstCourt}
+        bookings={listMyBookings(query.data, nowMs)}
+      />
+    );
+  }
   return (
-    <Screen
-      title="Courts"
-      hasBackButton
-      query={query}
-      onRefresh={refreshCourtsAndSlots}>
-      {court ? (
-        <>
-          <CourtPicker courts={courts} value={court.id} onChange={setCourtId} />
-          <DayPicker dates={dates} value={date} onChange={setDate} />
-          <DaySlots
-            court={court}
-            date={date}
-            onChangeDate={setDate}
-            onPressSlot={handleSlotPress}
-          />
-          <MyBookings bookings={bookings} onCancel={setBookingToCancel} />
-        </>
-      ) : (
-        emptyState
-      )}
-      {slotToBook && (
-        <BookSlotSheet
-          slot={slotToBook}
-          bookings={bookings}
-          onClose={() => setSlotToBook(null)}
+    <Screen title="Courts" hasBackButton query={query}>
+      {query.data ? (
+        <MessageCard
+          icon="tennisball-outline"
+          title="No courts yet."
+          message="When the university opens its courts for booking, they appear here."
         />
-      )}
-      {bookingToCancel && (
-        <CancelBookingSheet
-          booking={bookingToCancel}
-          onClose={() => setBookingToCancel(null)}
+      ) : (
+        <QueryFallback
+          query={query}
+          errorTitle="Couldn't load the courts"
+          skeletonHeights={[110, 72, 248]}
         />
       )}
     </Screen>

@@ -10,7 +10,7 @@ import {
 } from '@/shared/hooks';
 import {DENIALS, type Ticket} from '@contract';
 
-import {EventBand} from './EventBand';
+import {AdmissionBand} from './AdmissionBand';
 import {EventDetails} from './EventDetails';
 import {Perforation} from './Perforation';
 import {PASS_BADGES, TICKET_BADGES} from './statusBadges';
@@ -41,9 +41,9 @@ export const AdmissionCard = ({ticket, pass}: AdmissionCardProps) => {
 
   return (
     <Card hasPadding={false} style={styles.card}>
-      <EventBand
-        caption={pass?.name ?? 'Admit one'}
-        title={ticket.event.title}
+      <AdmissionBand
+        caption={pass ? 'Admit one guest' : 'Admit one'}
+        title={pass?.name ?? ticket.event.title}
         badge={pass ? PASS_BADGES[pass.status] : TICKET_BADGES[ticket.status]}
         isMuted={denial !== null}
       />
@@ -61,12 +61,12 @@ export const AdmissionCard = ({ticket, pass}: AdmissionCardProps) => {
         {denial !== null && <Notice kind="warning" message={denial} />}
       </View>
       <Perforation orientation="horizontal" />
-      <EventDetails event={ticket.event} />
+      <EventDetails event={ticket.event} hasTitle={pass !== undefined} />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   card: {borderRadius: CORNERS.sheet},
-  body: {gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm},
+  body: {gap: SPACE.sm, padding: SPACE.lg, paddingBottom: SPACE.sm},
 });

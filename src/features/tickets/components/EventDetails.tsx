@@ -8,15 +8,19 @@ import {formatEventPeriod} from '../model/eventTimes';
 
 interface EventDetailsProps {
   event: CampusEvent;
+  hasTitle: boolean;
 }
 
-export const EventDetails = ({event}: EventDetailsProps) => {
+export const EventDetails = ({event, hasTitle}: EventDetailsProps) => {
   const calendar = useCampusCalendar();
   const today = useToday();
   const lines: {icon: IconName; text: string}[] = [
     {icon: 'calendar-outline', text: formatEventPeriod(event, calendar, today)},
     {icon: 'location-outline', text: event.venue},
   ];
+  if (hasTitle) {
+    lines.unshift({icon: 'ticket-outline', text: event.title});
+  }
   if (event.doorsOpenAt) {
     const text = `Doors open at ${calendar.getTime(event.doorsOpenAt)}`;
     lines.push({icon: 'enter-outline', text});

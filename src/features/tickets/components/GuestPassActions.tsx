@@ -60,5 +60,5 @@ export const GuestPassActions = ({
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
-  button: {flexGrow: 1, paddingHorizontal: SPACE.sm},
+  button: {flexGrow: 1, paddingHorizontal: SPACE.xs},
 });

@@ -3,7 +3,7 @@ import Svg, {Line} from 'react-native-svg';
 
 import {SPACE, useTheme} from '@/shared/design-system';
 
-const NOTCH_RADIUS = 8;
+export const NOTCH_RADIUS = 8;
 const NOTCH_DIAMETER = 2 * NOTCH_RADIUS;
 
 /** Lets each notch cover the card's border. */

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, Badge, Card, SPACE} from '@/shared/design-system';
-import {useCampusCalendar} from '@/shared/hooks';
+import {useCampusCalendar, useIsTextLarge} from '@/shared/hooks';
 import {useAppNavigation} from '@/shared/navigation';
 import type {Ticket} from '@contract';
 
@@ -19,29 +19,26 @@ interface TicketStubProps {
 export const TicketStub = ({ticket, today}: TicketStubProps) => {
   const navigation = useAppNavigation();
   const calendar = useCampusCalendar();
+  const isTextLarge = useIsTextLarge();
   const {title, venue, startsAt} = ticket.event;
-  const badge = TICKET_BADGES[ticket.status];
 
   return (
     <Card
       hasPadding={false}
       onPress={() => navigation.navigate('TicketDetail', {ticketId: ticket.id})}
       style={styles.stub}>
-      <View style={styles.date}>
-        <DateBlock
-          date={calendar.getDate(startsAt)}
-          tone={ticket.status === 'valid' ? 'brand' : 'gray'}
-        />
-      </View>
-      <Perforation orientation="vertical" />
+      {!isTextLarge && (
+        <>
+          <DateBlock
+            date={calendar.getDate(startsAt)}
+            isMuted={ticket.status !== 'valid'}
+          />
+          <Perforation orientation="vertical" />
+        </>
+      )}
       <View style={styles.details}>
-        <AppText weight="semiBold" maxFontSizeMultiplier={1.5}>
-          {title}
-        </AppText>
-        <AppText
-          variant="bodySmall"
-          color="secondary"
-          maxFontSizeMultiplier={1.5}>
+        <AppText weight="semiBold">{title}</AppText>
+        <AppText variant="bodySmall" color="secondary">
           {venue}
         </AppText>
         <View style={styles.footer}>
@@ -52,7 +49,7 @@ export const TicketStub = ({ticket, today}: TicketStubProps) => {
             style={styles.time}>
             {formatInstant(startsAt, calendar, today)}
           </AppText>
-          <Badge {...badge} />
+          <Badge {...TICKET_BADGES[ticket.status]} />
         </View>
       </View>
     </Card>
@@ -61,12 +58,7 @@ export const TicketStub = ({ticket, today}: TicketStubProps) => {
 
 const styles = StyleSheet.create({
   stub: {flexDirection: 'row'},
-  date: {
-    justifyContent: 'center',
-    paddingLeft: SPACE.md,
-    paddingRight: SPACE.xs,
-  },
-  details: {flex: 1, padding: SPACE.md, paddingLeft: SPACE.xs},
+  details: {flex: 1, padding: SPACE.md},
   footer: {
     alignItems: 'center',
     flexDirection: 'row',

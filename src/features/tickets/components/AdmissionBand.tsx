@@ -12,17 +12,22 @@ import {
 import type {StatusBadge} from './statusBadges';
 
 /** These two limits keep the code under the band on screen. */
-const LONG_TITLE_LENGTH = 40;
+const LONG_TITLE_LENGTH = 32;
 const MAX_FONT_SCALE = 1.3;
 
-interface EventBandProps {
+interface AdmissionBandProps {
   caption: string;
   title: string;
   badge: StatusBadge;
   isMuted: boolean;
 }
 
-export const EventBand = ({caption, title, badge, isMuted}: EventBandProps) => {
+export const AdmissionBand = ({
+  caption,
+  title,
+  badge,
+  isMuted,
+}: AdmissionBandProps) => {
   const {colors} = useTheme();
   const backgroundColor = isMuted
     ? FIXED_COLORS.noConnection
