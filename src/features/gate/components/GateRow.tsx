@@ -8,7 +8,7 @@ import {useSelectedGate} from '../hooks/useSelectedGate';
 export const GateRow = () => {
   const {gate, warning} = useSelectedGate();
   const [isChoosing, setIsChoosing] = useState(false);
-  const hint = gate ? 'Your gate' : 'Every scan is recorded at a gate';
+  const hint = gate ? 'Your gate' : 'Needed before you scan';
 
   return (
     <Card hasPadding={false}>

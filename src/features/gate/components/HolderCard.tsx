@@ -1,47 +1,51 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {
-  AppText,
-  Badge,
-  Card,
-  CORNERS,
-  Portrait,
-  SPACE,
-} from '@/shared/design-system';
+import {AppText, Card, CORNERS, Portrait, SPACE} from '@/shared/design-system';
 import {getPersonNumber} from '@/shared/lib/getPersonNumber';
 import type {PersonCard} from '@contract';
 
+import {LargeWarning} from './LargeWarning';
+
 /** In points at the default text size. A shorter screen has the photo beside the name. */
 const STACKED_MIN_HEIGHT = 780;
-const STACKED_PORTRAIT_WIDTH = 192;
-const INLINE_PORTRAIT_FRACTION = 0.38;
+/** The portrait's width, as a fraction of the screen's height or width. */
+const STACKED_HEIGHT_FRACTION = 0.25;
+const INLINE_WIDTH_FRACTION = 0.38;
 const LONG_NAME_LENGTH = 28;
 
 interface HolderCardProps {
   card: PersonCard;
+  isCompact?: boolean;
 }
 
 /** The card that an officer compares with a face. */
-export const HolderCard = ({card}: HolderCardProps) => {
+export const HolderCard = ({card, isCompact = false}: HolderCardProps) => {
   const {width, height, fontScale} = useWindowDimensions();
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
-  const isStacked = height / fontScale >= STACKED_MIN_HEIGHT;
+  const isStacked = !isCompact && height / fontScale >= STACKED_MIN_HEIGHT;
+  const portraitWidth = isStacked
+    ? height * STACKED_HEIGHT_FRACTION
+    : width * INLINE_WIDTH_FRACTION;
   const nameVariant = isStacked ? 'heading1' : 'heading2';
   const personNumber = getPersonNumber(card).value;
   const textProps = {isCentered: isStacked, maxFontSizeMultiplier: 1.3};
 
   return (
     <Card style={styles.card}>
+      {(card.photoUrl === '' || hasPhotoFailed) && (
+        <LargeWarning
+          icon="warning"
+          message={
+            hasPhotoFailed ? "Couldn't load the photo" : 'No photo on file'
+          }
+        />
+      )}
       <View style={[styles.holder, !isStacked && styles.inlineHolder]}>
         <Portrait
           person={card}
           shape="card"
-          width={
-            isStacked
-              ? STACKED_PORTRAIT_WIDTH
-              : width * INLINE_PORTRAIT_FRACTION
-          }
+          width={portraitWidth}
           onLoadError={() => setHasPhotoFailed(true)}
         />
         <View style={isStacked ? styles.stackedDetails : styles.inlineDetails}>
@@ -65,16 +69,6 @@ export const HolderCard = ({card}: HolderCardProps) => {
           )}
         </View>
       </View>
-      {(card.photoUrl === '' || hasPhotoFailed) && (
-        <Badge
-          label={
-            hasPhotoFailed ? "Couldn't load the photo" : 'No photo on file'
-          }
-          icon="warning"
-          tone="amber"
-          style={styles.photoWarning}
-        />
-      )}
     </Card>
   );
 };
@@ -85,5 +79,4 @@ const styles = StyleSheet.create({
   inlineHolder: {flexDirection: 'row', paddingVertical: 0},
   stackedDetails: {alignSelf: 'stretch', gap: 2},
   inlineDetails: {flex: 1, gap: SPACE.xs},
-  photoWarning: {justifyContent: 'center'},
 });

@@ -50,7 +50,7 @@ export const useManualEntry = () => {
     person: lookup.data,
     isLookingUp: lookup.isPending,
     lookupErrorMessage: lookup.error && getErrorMessage(lookup.error),
-    canAdmit: Boolean(gate && lookup.data?.isCardActive),
+    hasGate: gate !== undefined,
     verification,
     submitLookup,
     admitSubject,

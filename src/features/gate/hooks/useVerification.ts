@@ -19,8 +19,9 @@ export const useVerification = <Name extends 'verifyScan' | 'admitManually'>(
   usePreventRemove(isPending, () => {});
 
   const retryRequest = () => {
-    if (variables && error instanceof ConnectionError) {
-      mutate({...variables, requestId: error.requestId});
+    if (variables) {
+      const {requestId} = error instanceof ConnectionError ? error : variables;
+      mutate({...variables, requestId});
     }
   };
 

@@ -1,5 +1,5 @@
 import {RefusalError} from '@/di';
-import type {SubjectType, Verdict} from '@contract';
+import {REFUSALS, type SubjectType, type Verdict} from '@contract';
 
 export type Grant = Extract<Verdict, {result: 'granted'}>;
 
@@ -15,3 +15,7 @@ export const toFailureOutcome = (error: Error): ScanOutcome =>
   error instanceof RefusalError
     ? {result: 'refused', reason: error.message}
     : {result: 'noConnection'};
+
+export const isRetryable = (outcome: ScanOutcome): boolean =>
+  outcome.result === 'noConnection' ||
+  (outcome.result === 'refused' && outcome.reason === REFUSALS.serverBusy);

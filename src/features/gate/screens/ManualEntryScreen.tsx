@@ -11,7 +11,7 @@ import {useManualEntry} from '../hooks/useManualEntry';
 
 export const ManualEntryScreen = () => {
   const manualEntry = useManualEntry();
-  const {person, verification} = manualEntry;
+  const {person, hasGate, verification} = manualEntry;
 
   if (verification.isPending) {
     return <PendingResult backgroundColor={FIXED_COLORS.noConnection} />;
@@ -30,7 +30,7 @@ export const ManualEntryScreen = () => {
   return (
     <Screen title="Manual entry" hasBackButton>
       <LogFailureBanner />
-      <GateRow />
+      {(!person || !hasGate) && <GateRow />}
       {person ? (
         <PersonReview person={person} manualEntry={manualEntry} />
       ) : (

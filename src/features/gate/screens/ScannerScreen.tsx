@@ -6,7 +6,7 @@ import {useIsScreenVisible} from '@/shared/hooks';
 
 import {PendingResult} from '../components/result/PendingResult';
 import {ScanResult} from '../components/result/ScanResult';
-import {CAMERA_SCRIM} from '../components/scanner/cameraScrim';
+import {CAMERA_SCRIM} from '../components/scanner/overlayStyles';
 import {ScannerControls} from '../components/scanner/ScannerControls';
 import {useCamera} from '../hooks/useCamera';
 import {useScanner} from '../hooks/useScanner';

@@ -13,56 +13,59 @@ interface PersonReviewProps {
   manualEntry: ManualEntryState;
 }
 
-export const PersonReview = ({person, manualEntry}: PersonReviewProps) => (
-  <>
-    <View style={styles.group}>
-      {person.isCardActive ? (
-        <Notice
-          kind="info"
-          icon="eye"
-          message={
-            person.card.photoUrl
-              ? 'Compare the face before you admit.'
-              : 'Ask for another photo ID before you admit.'
-          }
+/** Tickets come first: admitting the ID at an event would leave the ticket unused. */
+export const PersonReview = ({person, manualEntry}: PersonReviewProps) => {
+  const {personId, card, isCardActive, tickets, remainingLookupCount} = person;
+  const {hasGate, admitSubject, clearPerson} = manualEntry;
+  const canAdmit = hasGate && isCardActive;
+  const instruction = card.photoUrl
+    ? 'Compare the face before you admit.'
+    : 'Ask for a photo ID before you admit.';
+
+  return (
+    <>
+      <View style={styles.group}>
+        {isCardActive ? (
+          <Notice kind="info" icon="eye" message={instruction} />
+        ) : (
+          <Notice kind="error" icon="ban" message={DENIALS.cardSuspended} />
+        )}
+        <HolderCard card={card} isCompact />
+      </View>
+      <Section
+        title={
+          tickets.length > 0 ? 'Tickets for today' : 'No tickets for today'
+        }>
+        {tickets.map(ticket => (
+          <TicketAdmission
+            key={ticket.id}
+            ticket={ticket}
+            isDisabled={!canAdmit}
+            onAdmit={() => admitSubject('ticket', ticket.id)}
+          />
+        ))}
+      </Section>
+      <View style={styles.group}>
+        <Button
+          label="Admit with ID"
+          icon="id-card"
+          variant={tickets.length > 0 ? 'tinted' : 'filled'}
+          isDisabled={!canAdmit}
+          onPress={() => admitSubject('user', personId)}
         />
-      ) : (
-        <Notice kind="error" icon="ban" message={DENIALS.cardSuspended} />
-      )}
-      <HolderCard card={person.card} />
-      <Button
-        label="Admit with ID"
-        icon="id-card"
-        isDisabled={!manualEntry.canAdmit}
-        onPress={() => manualEntry.admitSubject('user', person.personId)}
-      />
-    </View>
-    <Section title="Tickets for today">
-      {person.tickets.length === 0 && (
-        <AppText color="secondary">No tickets for today.</AppText>
-      )}
-      {person.tickets.map(ticket => (
-        <TicketAdmission
-          key={ticket.id}
-          ticket={ticket}
-          isDisabled={!manualEntry.canAdmit}
-          onAdmit={() => manualEntry.admitSubject('ticket', ticket.id)}
+        <Button
+          label="Look up someone else"
+          variant="plain"
+          tone="gray"
+          onPress={clearPerson}
         />
-      ))}
-    </Section>
-    <View style={styles.group}>
-      <Button
-        label="Look up someone else"
-        variant="tinted"
-        tone="gray"
-        onPress={manualEntry.clearPerson}
-      />
-      <AppText variant="caption" color="secondary" isCentered>
-        {formatCount(person.remainingLookupCount, 'lookup')} left today
-      </AppText>
-    </View>
-  </>
-);
+        <AppText variant="caption" color="secondary" isCentered>
+          {formatCount(remainingLookupCount, 'lookup')} left today
+        </AppText>
+      </View>
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   group: {gap: SPACE.sm},

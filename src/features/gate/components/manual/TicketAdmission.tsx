@@ -38,7 +38,6 @@ export const TicketAdmission = ({
           label="Admit with ticket"
           accessibilityLabel={`Admit with ticket for ${event.title}`}
           icon="ticket"
-          variant="tinted"
           isDisabled={isDisabled}
           onPress={onAdmit}
         />

@@ -1,6 +1,6 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {AppText, FIXED_COLORS, SPACE} from '@/shared/design-system';
+import {AppText, CORNERS, FIXED_COLORS, SPACE} from '@/shared/design-system';
 
 import {FullScreenLayer} from '../FullScreenLayer';
 
@@ -14,7 +14,7 @@ export const PendingResult = ({backgroundColor}: PendingResultProps) => (
       accessible
       role="progressbar"
       aria-label="Checking"
-      style={styles.content}>
+      style={styles.panel}>
       <ActivityIndicator aria-hidden size="large" color={FIXED_COLORS.white} />
       <AppText variant="heading1" color="white">
         Checking…
@@ -24,10 +24,12 @@ export const PendingResult = ({backgroundColor}: PendingResultProps) => (
 );
 
 const styles = StyleSheet.create({
-  content: {
+  panel: {
     alignItems: 'center',
-    flex: 1,
+    backgroundColor: FIXED_COLORS.noConnection,
+    borderRadius: CORNERS.sheet,
     gap: SPACE.lg,
-    justifyContent: 'center',
+    margin: 'auto',
+    padding: SPACE.xxl,
   },
 });

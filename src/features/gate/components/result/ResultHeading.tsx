@@ -40,7 +40,12 @@ export const ResultHeading = ({icon, text, isCompact}: ResultHeadingProps) => (
 );
 
 const styles = StyleSheet.create({
-  spacious: {gap: SPACE.md, paddingBottom: SPACE.md},
+  spacious: {
+    alignSelf: 'center',
+    gap: SPACE.md,
+    maxWidth: 320,
+    paddingBottom: SPACE.md,
+  },
   verdict: {alignItems: 'center', justifyContent: 'center'},
   compactVerdict: {flexDirection: 'row', gap: SPACE.sm},
 });

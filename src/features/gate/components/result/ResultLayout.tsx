@@ -6,10 +6,10 @@ import {FIXED_COLORS, SPACE} from '@/shared/design-system';
 import {useCampusCalendar} from '@/shared/hooks';
 
 import {ResultHeading} from './ResultHeading';
-import {ResultWarning} from './ResultWarning';
 import {describeOutcome, getAnnouncement} from '../../model/describeOutcome';
 import type {ScanOutcome} from '../../model/scanOutcome';
 import {FullScreenLayer} from '../FullScreenLayer';
+import {LargeWarning} from '../LargeWarning';
 
 const {granted, denied, noConnection} = FIXED_COLORS;
 
@@ -44,7 +44,9 @@ export const ResultLayout = ({outcome, card, children}: ResultLayoutProps) => {
     <FullScreenLayer backgroundColor={color} testID="scan-result">
       <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
         <ResultHeading icon={icon} text={text} isCompact={card !== undefined} />
-        {text.warning ? <ResultWarning message={text.warning} /> : null}
+        {text.warning ? (
+          <LargeWarning icon="time" message={text.warning} />
+        ) : null}
         {card}
       </ScrollView>
       <View style={styles.buttons}>{children}</View>

@@ -5,7 +5,7 @@ import {useHardwareBack} from '@/shared/hooks';
 
 import {GrantedResult} from './GrantedResult';
 import {ResultLayout} from './ResultLayout';
-import type {ScanOutcome} from '../../model/scanOutcome';
+import {isRetryable, type ScanOutcome} from '../../model/scanOutcome';
 
 interface ScanResultProps {
   outcome: ScanOutcome;
@@ -21,7 +21,7 @@ export const ScanResult = ({
   onRetry,
 }: ScanResultProps) => {
   useHardwareBack(useIsFocused(), onClose);
-  const canRetry = outcome.result === 'noConnection';
+  const canRetry = isRetryable(outcome);
   const closeButton = (
     <Button
       label={closeLabel}

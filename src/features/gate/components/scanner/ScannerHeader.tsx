@@ -2,7 +2,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {
   AppText,
-  CORNERS,
   FIXED_COLORS,
   Icon,
   IconButton,
@@ -12,7 +11,7 @@ import {
 } from '@/shared/design-system';
 import {useAppNavigation} from '@/shared/navigation';
 
-import {CAMERA_SCRIM} from './cameraScrim';
+import {overlayStyles} from './overlayStyles';
 import type {CameraState} from '../../hooks/useCamera';
 import {useSelectedGate} from '../../hooks/useSelectedGate';
 
@@ -33,12 +32,12 @@ export const ScannerHeader = ({camera, onChangeGate}: ScannerHeaderProps) => {
         label="Back"
         color="white"
         onPress={navigation.goBack}
-        style={styles.control}
+        style={overlayStyles.control}
       />
       <Touchable
         aria-label={`${gateName}, change gate`}
         onPress={onChangeGate}
-        style={[styles.control, styles.gate]}>
+        style={[overlayStyles.control, styles.gate]}>
         <Icon name="location" size={18} color="white" />
         <AppText
           weight="bold"
@@ -57,7 +56,7 @@ export const ScannerHeader = ({camera, onChangeGate}: ScannerHeaderProps) => {
             label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
             color={isTorchOn ? 'black' : 'white'}
             onPress={camera.toggleTorch}
-            style={[styles.control, isTorchOn && styles.activeControl]}
+            style={[overlayStyles.control, isTorchOn && styles.activeControl]}
           />
         )}
       </View>
@@ -73,7 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
-  control: {backgroundColor: CAMERA_SCRIM, borderRadius: CORNERS.pill},
   activeControl: {backgroundColor: FIXED_COLORS.white},
   gate: {
     alignItems: 'center',

@@ -1,48 +1,30 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, Button, CORNERS, SPACE} from '@/shared/design-system';
+import {AppText, CORNERS, SPACE} from '@/shared/design-system';
 
-import {CAMERA_SCRIM} from './cameraScrim';
-import type {ScannerState} from '../../hooks/useScanner';
+import {CAMERA_SCRIM} from './overlayStyles';
 import {useSelectedGate} from '../../hooks/useSelectedGate';
 
-const getHint = (scanner: ScannerState, hasGate: boolean) => {
-  if (!hasGate) {
-    return {
-      message: 'Scanning starts once you have a gate',
-      action: {label: 'Choose a gate', onPress: scanner.openGateSheet},
-    };
-  }
-  if (scanner.isRepeatInView) {
-    return {
-      message: 'You just scanned this code',
-      action: {label: 'Scan it again', onPress: scanner.allowRepeat},
-    };
-  }
-  return {message: 'Point at an ID, ticket or guest pass'};
-};
-
 interface ScannerHintProps {
-  scanner: ScannerState;
+  isRepeatInView: boolean;
 }
 
-export const ScannerHint = ({scanner}: ScannerHintProps) => {
+export const ScannerHint = ({isRepeatInView}: ScannerHintProps) => {
   const {gate} = useSelectedGate();
-  const {message, action} = getHint(scanner, gate !== undefined);
+  const scanningHint = isRepeatInView
+    ? 'You just scanned this code'
+    : 'Point at an ID, ticket or pass';
 
   return (
     <View style={styles.hint}>
       <AppText
         aria-live="polite"
-        variant="bodySmall"
         weight="semiBold"
         color="white"
         isCentered
-        maxFontSizeMultiplier={1.5}
-        style={styles.message}>
-        {message}
+        maxFontSizeMultiplier={1.5}>
+        {gate ? scanningHint : 'Choose a gate above to start'}
       </AppText>
-      {action && <Button {...action} variant="inverse" isCompact />}
     </View>
   );
 };
@@ -51,10 +33,8 @@ const styles = StyleSheet.create({
   hint: {
     alignSelf: 'center',
     backgroundColor: CAMERA_SCRIM,
-    borderRadius: CORNERS.sheet,
-    gap: SPACE.sm,
-    maxWidth: '100%',
-    padding: SPACE.sm,
+    borderRadius: CORNERS.small,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
   },
-  message: {paddingHorizontal: SPACE.sm},
 });

@@ -23,10 +23,13 @@ export const ScanDetails = ({scan}: ScanDetailsProps) => {
       />
       <Row
         title={scan.gateName}
-        subtitle={joinTexts([
-          `Scanned at ${getTime(scan.scannedAt)}`,
-          scan.undoneAt && `Undone at ${getTime(scan.undoneAt)}`,
-        ])}
+        subtitle={joinTexts(
+          [
+            `Scanned at ${getTime(scan.scannedAt)}`,
+            scan.undoneAt && `Undone at ${getTime(scan.undoneAt)}`,
+          ],
+          '\n',
+        )}
         icon="location"
         tone="blue"
       />

@@ -1,18 +1,26 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, CORNERS, Icon, SPACE, useTheme} from '@/shared/design-system';
+import {
+  AppText,
+  CORNERS,
+  Icon,
+  SPACE,
+  useTheme,
+  type IconName,
+} from '@/shared/design-system';
 
-interface ResultWarningProps {
+interface LargeWarningProps {
+  icon: IconName;
   message: string;
 }
 
 /** Unlike `Notice`, this reads at arm's length and makes no announcement of its own. */
-export const ResultWarning = ({message}: ResultWarningProps) => {
+export const LargeWarning = ({icon, message}: LargeWarningProps) => {
   const {tones} = useTheme();
 
   return (
     <View style={[styles.warning, {backgroundColor: tones.amber.tint}]}>
-      <Icon name="time" size={28} color="amber" />
+      <Icon name={icon} size={28} color="amber" />
       <AppText
         variant="heading3"
         color="amber"
