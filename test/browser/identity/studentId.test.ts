@@ -67,6 +67,11 @@ describe('the card', () => {
     expect(countdown.y + countdown.height).toBeLessThan(tab.y);
   });
 
+  test('shows a scannable code at 320×568', async () => {
+    const token = await openIdScreen({viewport: {width: 320, height: 568}});
+    expect(await verifyToken(token)).toBe('granted');
+  });
+
   test('shows a suspension', async () => {
     await student.update({isSuspended: true});
     await openIdScreen();

@@ -1,7 +1,7 @@
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, Portrait, SPACE} from '@/shared/design-system';
-import {getPersonNumber} from '@/shared/lib/getPersonNumber';
 import type {User} from '@contract';
 
 import {useCardLayout} from '../hooks/useCardLayout';
@@ -13,14 +13,12 @@ const COMPACT_PORTRAIT_WIDTH = 72;
 interface CardHolderProps {
   user: User;
   isCompact: boolean;
+  children: ReactNode;
 }
 
-export const CardHolder = ({user, isCompact}: CardHolderProps) => {
+export const CardHolder = ({user, isCompact, children}: CardHolderProps) => {
   const {portraitWidth, nameVariant} = useCardLayout();
-  const fields = [
-    getPersonNumber(user),
-    {label: 'Card code', value: user.cardCode},
-  ].filter(field => field.value !== null);
+  const hasLongName = user.fullName.length > LONG_NAME_LENGTH;
 
   return (
     <View style={styles.holder}>
@@ -30,41 +28,23 @@ export const CardHolder = ({user, isCompact}: CardHolderProps) => {
         width={isCompact ? COMPACT_PORTRAIT_WIDTH : portraitWidth}
       />
       <View style={styles.details}>
-        <AppText
-          variant={
-            user.fullName.length > LONG_NAME_LENGTH ? 'bodySmall' : nameVariant
-          }
-          weight="bold"
-          maxFontSizeMultiplier={1.4}>
-          {user.fullName}
-        </AppText>
-        {user.program !== null && (
+        <View>
           <AppText
-            variant="bodySmall"
-            color="secondary"
-            maxFontSizeMultiplier={1.4}>
-            {user.program}
+            variant={hasLongName ? 'bodySmall' : nameVariant}
+            weight="bold"
+            maxFontSizeMultiplier={1.3}>
+            {user.fullName}
           </AppText>
-        )}
-        <View style={styles.fields}>
-          {fields.map(({label, value}) => (
-            <View key={label} accessible style={styles.field}>
-              <AppText
-                variant="micro"
-                color="secondary"
-                maxFontSizeMultiplier={1.6}>
-                {label}
-              </AppText>
-              <AppText
-                variant="bodySmall"
-                weight="semiBold"
-                isTabular
-                maxFontSizeMultiplier={1.6}>
-                {value}
-              </AppText>
-            </View>
-          ))}
+          {user.program !== null && (
+            <AppText
+              variant="bodySmall"
+              color="secondary"
+              maxFontSizeMultiplier={1.3}>
+              {user.program}
+            </AppText>
+          )}
         </View>
+        {children}
       </View>
     </View>
   );
@@ -77,13 +57,5 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingVertical: SPACE.xs,
   },
-  details: {flex: 1},
-  fields: {
-    columnGap: SPACE.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginTop: SPACE.sm,
-    rowGap: SPACE.xs,
-  },
-  field: {maxWidth: '100%'},
+  details: {flex: 1, gap: SPACE.sm},
 });

@@ -5,6 +5,7 @@ import {useProfile} from '@/shared/hooks';
 
 import {CardBand} from './CardBand';
 import {CardHolder} from './CardHolder';
+import {CardNumbers} from './CardNumbers';
 import {RotatingCode} from './RotatingCode';
 import {useCardLayout} from '../hooks/useCardLayout';
 
@@ -16,19 +17,22 @@ interface IdCardProps {
 /** The signed-in student's or staff member's card. */
 export const IdCard = ({isCompact = false, onPress}: IdCardProps) => {
   const {user} = useProfile();
-  const {padding} = useCardLayout();
+  const {padding, hasNumbersBelowCode} = useCardLayout();
 
   return (
     <Card hasPadding={false} onPress={onPress} style={styles.card}>
       <CardBand user={user} />
       <View style={[styles.body, {gap: padding, paddingVertical: padding}]}>
-        <CardHolder user={user} isCompact={isCompact} />
+        <CardHolder user={user} isCompact={isCompact}>
+          {!hasNumbersBelowCode && <CardNumbers user={user} />}
+        </CardHolder>
         <Divider />
         <RotatingCode
           subjectType="user"
           subjectId={user.id}
           isCompact={isCompact}
         />
+        {hasNumbersBelowCode && <CardNumbers user={user} />}
       </View>
     </Card>
   );
