@@ -1,5 +1,49 @@
-import {Screen} from '@/shared/components';
+import {StyleSheet, View} from 'react-native';
 
-export const StudentHomeScreen = () => (
-  <Screen title="StudentHome">{null}</Screen>
-);
+import {
+  SemesterCard,
+  StandingFigures,
+  UpcomingClasses,
+} from '@/features/academics';
+import {NextTicketCard, useTicketsQuery} from '@/features/tickets';
+import {Screen} from '@/shared/components';
+import {SPACE, Touchable, Wordmark} from '@/shared/design-system';
+import {useProfileQuery} from '@/shared/hooks';
+import {useAppNavigation} from '@/shared/navigation';
+
+import {GreetingBanner} from '../components/GreetingBanner';
+import {ProfileButton} from '../components/ProfileButton';
+import {Shortcuts} from '../components/Shortcuts';
+
+export const StudentHomeScreen = () => {
+  const navigation = useAppNavigation();
+  const profileQuery = useProfileQuery();
+  const ticketsQuery = useTicketsQuery();
+
+  const openAcademic = () => navigation.navigate('Academic');
+  const refreshQueries = () =>
+    Promise.all([profileQuery.refetch(), ticketsQuery.refetch()]);
+
+  return (
+    <Screen
+      title={<Wordmark />}
+      headerAction={<ProfileButton />}
+      query={profileQuery}
+      onRefresh={refreshQueries}>
+      <View>
+        <GreetingBanner />
+        <SemesterCard onPress={openAcademic} />
+        <Touchable onPress={openAcademic} style={styles.standing}>
+          <StandingFigures />
+        </Touchable>
+      </View>
+      <UpcomingClasses />
+      <NextTicketCard />
+      <Shortcuts />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  standing: {marginTop: SPACE.md},
+});
