@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** Excludes `/`, `.` and a leading `_`, so every id is a valid document id. */
 export const idSchema = z

@@ -1,5 +1,5 @@
 import {onRequest} from 'firebase-functions/https';
-import {z} from 'zod';
+import * as z from 'zod';
 
 import type {Dependencies} from '../dependencies';
 import {buildPassView} from './buildPassView';

@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 
-import {z} from 'zod';
+import * as z from 'zod';
 
 const LINK_SECRET_BYTES = 16;
 
