@@ -1,4 +1,9 @@
+import {Readable} from 'node:stream';
 import {isDeepStrictEqual} from 'node:util';
+
+import {listAttendees} from '@admin/exports/attendees';
+import {listEntries} from '@admin/exports/entries';
+import {deriveDocumentId} from '@functions/store';
 
 import {fieldOverrides, indexes} from '../../firestore.indexes.json';
 import {
@@ -9,7 +14,7 @@ import {
 } from '../support/backend';
 import {recordQueryShapes} from '../support/backend/queryShapes';
 
-// The emulator serves any query, so this applies production's index rules by hand.
+// The emulator serves any query, so this applies production's index rules.
 
 const hasSingleFieldIndex = (collection, {fieldPath, order}) => {
   const findOverride = path =>
@@ -59,6 +64,23 @@ test('every query of the functions has its index', async () => {
     equalityFields: ['staffId', 'date', 'result'],
     orderedFields: [{fieldPath: 'scannedAt', order: 'DESCENDING'}],
   });
+  expect(queries.filter(query => !hasIndex(query))).toEqual([]);
+});
+
+test("every query of the administrator's exports has its index", async () => {
+  const context = {store: campus.store, timeZone: 'UTC'};
+  const gate = await campus.addGate();
+  await campus.addEvent({id: deriveDocumentId('event', 'graduation')});
+
+  const queries = await recordQueryShapes(async () => {
+    await listAttendees(context, 'graduation');
+    for (const gateId of [undefined, gate.id]) {
+      const filter = {from: '2027-04-01', to: '2027-04-02', gate: gateId};
+      await Readable.from((await listEntries(context, filter)).rows).toArray();
+    }
+  });
+
+  expect(queries.filter(query => query.collection === 'scans')).toHaveLength(2);
   expect(queries.filter(query => !hasIndex(query))).toEqual([]);
 });
 

@@ -44,9 +44,10 @@ export const recordQueryShapes = async (operation: () => Promise<unknown>) => {
     jest.spyOn(Query.prototype, method),
   ]);
   const getSpy = jest.spyOn(Query.prototype, 'get');
+  const streamSpy = jest.spyOn(Query.prototype, 'stream');
   try {
     await operation();
-    return getSpy.mock.contexts.map(query =>
+    return [...getSpy.mock.contexts, ...streamSpy.mock.contexts].map(query =>
       toQueryShape(traceQuery(query, spies)),
     );
   } finally {

@@ -5,8 +5,10 @@ import {http} from '@google-cloud/functions-framework';
 import {getTestServer} from '@google-cloud/functions-framework/testing';
 import type {HttpsFunction, Request} from 'firebase-functions/https';
 
+import {campusConfig} from '@campus';
+
 /** The path prefix under which the Functions emulator serves functions. */
-export const FUNCTIONS_PATH = '/demo-lanyard/us-central1';
+export const FUNCTIONS_PATH = `/demo-lanyard/${campusConfig.firebase.region}`;
 
 /** Serves `functions` from this process, on a free loopback port. */
 export const serveFunctions = async (
