@@ -5,6 +5,7 @@ const nodeProject = {
   transform: {'\\.ts$': '@swc/jest'},
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
   moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
     '^@admin/(.*)$': '<rootDir>/admin/$1',
     '^@campus$': '<rootDir>/campus.config.ts',
     '^@contract$': '<rootDir>/contract',

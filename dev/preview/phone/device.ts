@@ -4,7 +4,7 @@ import type {CameraAccess, HapticsService, ShareService} from '@/di';
 
 import type {LaunchOptions} from '../launchOptions';
 
-export type SharedLink = Parameters<ShareService['shareLink']>[0];
+type SharedLink = Parameters<ShareService['shareLink']>[0];
 
 /** What the camera points at. */
 export type CameraTarget =

@@ -21,8 +21,8 @@ export const Page = () => (
       </header>
       <ol className="steps">
         <li>Sign in a student on the left and open the ID tab.</li>
-        <li>Sign in the officer on the right and pick a gate.</li>
-        <li>Tap Scan. Each camera sees the other phone.</li>
+        <li>Sign in an officer on the right and tap Scan.</li>
+        <li>Pick a gate. Each camera sees the other phone.</li>
       </ol>
       <Logins phones={[leftPhone, rightPhone]} />
     </aside>
