@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+
 import {createServer} from 'vite';
 
 import {DEMO_LOGINS, DEMO_PASSWORD} from './campus/logins';
@@ -26,10 +28,12 @@ const startPreview = async () => {
   return server.listen();
 };
 
-/** The listeners stay, because npm repeats the signal that the terminal sent. */
-const waitForStopSignal = async () => {
-  await new Promise(resolve => process.on('SIGINT', resolve));
-  console.log('\nStopping the emulators…');
+/** The listener stays, because npm repeats the signal that the terminal sent. */
+const createInterruptSignal = (): AbortSignal => {
+  const controller = new AbortController();
+  controller.signal.onabort = () => console.log('\nStopping the emulators…');
+  process.on('SIGINT', () => controller.abort());
+  return controller.signal;
 };
 
 const printSummary = (logPath: string) => {
@@ -53,15 +57,17 @@ const runUntilStopped = async () => {
   await checkPorts();
 
   console.log('Starting the emulators and loading the demo campus…');
-  const stopSignal = waitForStopSignal();
+  const interrupt = createInterruptSignal();
   const [emulators, preview] = await Promise.all([
     startDemoBackend(DEV_PORTS),
     startPreview(),
   ]);
-  watchFunctions(preview.watcher);
-  printSummary(emulators.logPath);
 
-  await Promise.race([stopSignal, emulators.exited]);
+  if (!interrupt.aborted) {
+    watchFunctions(preview.watcher);
+    printSummary(emulators.logPath);
+    await Promise.race([once(interrupt, 'abort'), emulators.exited]);
+  }
   await Promise.all([emulators.stop(), preview.close()]);
 };
 

@@ -55,7 +55,11 @@ export const takePageErrors = (): string[] => pageErrors.splice(0);
 
 export const closePages = async (): Promise<void> => {
   const contexts = (await browser)?.contexts() ?? [];
-  await Promise.all(contexts.map(context => context.close()));
+  for (const context of contexts) {
+    // An intercepted request that is still in flight fails once its page closes.
+    await context.pages()[0]?.unrouteAll({behavior: 'ignoreErrors'});
+    await context.close();
+  }
 };
 
 export const closeBrowser = async (): Promise<void> => {
