@@ -1,4 +1,4 @@
-import {setTimeout as sleep} from 'node:timers/promises';
+import {WriteBatch} from 'firebase-admin/firestore';
 
 import {REFUSALS} from '@contract';
 
@@ -68,31 +68,6 @@ test('20 shares with a limit of two give two passes', async () => {
   ).toBe(2);
 });
 
-test('a revocation against a scan has one winner', async () => {
-  const {scan} = await addCheckpoint(campus);
-  const largeTicket = await campus.addTicket(
-    student,
-    await campus.addEvent({maxGuestsPerTicket: 10}),
-  );
-
-  for (let delayMs = 0; delayMs < 20; delayMs += 2) {
-    const pass = await campus.addPass(student, largeTicket);
-
-    // A scan has one more round trip, so only a delayed revocation overlaps its commit.
-    const outcomes = await countOutcomes([
-      scan('guest_pass', pass),
-      sleep(delayMs).then(() =>
-        student.call('revokeGuestPass', {passId: pass.id}),
-      ),
-    ]);
-
-    expect([
-      {success: 1, 'Pass revoked': 1},
-      {success: 1, 'Guest already checked in': 1},
-    ]).toContainEqual(outcomes);
-  }
-});
-
 test('50 students confirming one slot give one booking', async () => {
   const court = await campus.addCourt();
   const students = await Promise.all(
@@ -128,4 +103,78 @@ test('one student confirming 10 slots gets two bookings', async () => {
   expect(
     await countDocuments(campus.store.bookings, 'userId', student.id),
   ).toBe(2);
+});
+
+describe('when other calls run between a read and its commit', () => {
+  let officer, scan;
+
+  beforeEach(async () => {
+    ({officer, scan} = await addCheckpoint(campus));
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  const runBeforeNextCommit = operation =>
+    jest
+      .spyOn(WriteBatch.prototype, 'commit')
+      .mockImplementationOnce(async function () {
+        await operation();
+        return this.commit();
+      });
+
+  test('a scan loses to a revocation', async () => {
+    const pass = await campus.addPass(student, ticket);
+    runBeforeNextCommit(() =>
+      student.call('revokeGuestPass', {passId: pass.id}),
+    );
+
+    expect((await scan('guest_pass', pass)).reason).toBe('Pass revoked');
+  });
+
+  test('a revocation loses to a scan', async () => {
+    const pass = await campus.addPass(student, ticket);
+    runBeforeNextCommit(() => scan('guest_pass', pass));
+
+    await expect(
+      student.call('revokeGuestPass', {passId: pass.id}),
+    ).rejects.toThrow('Guest already checked in');
+  });
+
+  test('logging loses to an undo', async () => {
+    const {scanId} = await scan('ticket', ticket);
+    runBeforeNextCommit(() => officer.call('undoScan', {scanId}));
+
+    await expect(officer.call('logEntry', {scanId})).rejects.toThrow(
+      REFUSALS.scanUndone,
+    );
+  });
+
+  test('a duplicate undo leaves a later check-in alone', async () => {
+    const {scanId} = await scan('ticket', ticket);
+    runBeforeNextCommit(async () => {
+      await officer.call('undoScan', {scanId});
+      await scan('ticket', ticket);
+    });
+
+    await officer.call('undoScan', {scanId});
+
+    expect((await scan('ticket', ticket)).reason).toBe('Ticket already used');
+  });
+
+  test('a duplicate cancellation leaves a later booking alone', async () => {
+    const nextHolder = await campus.addStudent();
+    const court = await campus.addCourt();
+    const slot = {courtId: court.id, date: campus.getDate(1), startHour: 18};
+    const bookingId = (await student.call('bookSlot', slot)).booking.id;
+    runBeforeNextCommit(async () => {
+      await student.call('cancelBooking', {bookingId});
+      await nextHolder.call('bookSlot', slot);
+    });
+
+    await student.call('cancelBooking', {bookingId});
+
+    await expect(student.call('bookSlot', slot)).rejects.toThrow(
+      'Slot just taken',
+    );
+  });
 });
