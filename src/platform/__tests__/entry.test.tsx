@@ -13,7 +13,15 @@ import {AppRegistry, Linking} from 'react-native';
 import {campusConfig} from '@campus';
 
 import {filledCampusConfig} from '../../../test/native/support/campusConfig';
-import {splashModule} from '../../../test/native/support/nativeModules';
+import {
+  ACCOUNT,
+  mockFirebaseServer,
+} from '../../../test/native/support/firebaseServer';
+import {
+  brightnessLevels,
+  splashModule,
+} from '../../../test/native/support/nativeModules';
+import '../../../test/native/support/phone';
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
@@ -29,7 +37,6 @@ const renderEntry = (overrides = {}) => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   splashModule.hide.mockClear();
 });
 
@@ -59,4 +66,19 @@ test('lets a guest open a public link without starting Firebase', async () => {
     filledCampusConfig.publicLinks.support,
   );
   expect(getApps()).toEqual([]);
+});
+
+test('signs a student in and raises the brightness on the ID', async () => {
+  mockFirebaseServer();
+  renderEntry();
+
+  await userEvent.paste(
+    await screen.findByLabelText('University email'),
+    ACCOUNT.email,
+  );
+  await userEvent.paste(screen.getByLabelText('Password'), ACCOUNT.password);
+  await userEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+  await userEvent.press(await screen.findByText('ID'));
+
+  await waitFor(() => expect(brightnessLevels.system).toBe(1));
 });

@@ -1,7 +1,7 @@
 import {FirebaseError} from 'firebase/app';
 import type {Auth} from 'firebase/auth';
 import {httpsCallable} from 'firebase/functions';
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {type FunctionsService, RefusalError} from '@/di';
 import {REFUSALS} from '@contract';

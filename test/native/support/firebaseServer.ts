@@ -25,6 +25,36 @@ export const createTokenResponse = () =>
     expires_in: '3600',
   });
 
+const createProfileResponse = () => {
+  const now = new Date().toISOString();
+  return Response.json({
+    result: {
+      user: {
+        id: ACCOUNT.id,
+        role: 'student',
+        email: ACCOUNT.email,
+        fullName: 'Ada Student',
+        photoUrl: '',
+        cardCode: 'C-1',
+        isCardActive: true,
+        studentNumber: '1',
+        staffNumber: null,
+        school: null,
+        program: null,
+        degree: null,
+      },
+      semester: null,
+      courses: [],
+      classSessions: [],
+      records: [],
+      quickLinks: [],
+      gates: [],
+      serverTime: now,
+      utcOffsets: [{startsAt: now, offsetMinutes: 60}],
+    },
+  });
+};
+
 /** Answers the real SDKs' requests. Each endpoint is a mock that a test can override. */
 export const mockFirebaseServer = () => {
   const endpoints = {
@@ -34,6 +64,13 @@ export const mockFirebaseServer = () => {
     ),
     sendOobCode: jest.fn(async () => Response.json({email: ACCOUNT.email})),
     token: jest.fn(async () => createTokenResponse()),
+    getProfile: jest.fn(async () => createProfileResponse()),
+    getTickets: jest.fn(async () => Response.json({result: {tickets: []}})),
+    issueToken: jest.fn(async () =>
+      Response.json({
+        result: {token: 'access-token', issuedAt: 0, expiresAt: 60},
+      }),
+    ),
     listCourts: jest.fn(async () => Response.json({result: {courts: []}})),
   };
 

@@ -8,9 +8,11 @@ import {storage} from '@/platform/storage';
 import {filledCampusConfig} from './campusConfig';
 import {ACCOUNT} from './firebaseServer';
 
+const stopFirebase = () => Promise.all(getApps().map(deleteApp));
+
 /** Builds the services as a new process would. Only stored data carries over. */
 export const launchApp = async () => {
-  await Promise.all(getApps().map(deleteApp));
+  await stopFirebase();
   return createPhoneServices(filledCampusConfig);
 };
 
@@ -26,8 +28,10 @@ export const getAccountId = ({auth}) =>
 export const waitForMs = durationMs =>
   new Promise(resolve => setTimeout(resolve, durationMs));
 
+// Every test in an importing file starts from a fresh install.
 beforeEach(async () => {
   // The Auth SDK leaves a 60 s timer running after a failed request.
   jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
+  await stopFirebase();
   await storage.clear();
 });
