@@ -1,16 +1,13 @@
-import {LIMITS, type ScanEvent} from '@contract';
+import {isInUndoWindow, LIMITS, type ScanEvent} from '@contract';
 
 const isActiveGrant = (scan: ScanEvent) =>
   scan.result === 'granted' && scan.undoneAt === null;
-
-export const isInUndoWindow = (scannedAt: string, nowMs: number): boolean =>
-  nowMs - Date.parse(scannedAt) <= LIMITS.scanUndoSeconds * 1000;
 
 export const canLogEntry = (scan: ScanEvent): boolean =>
   isActiveGrant(scan) && !scan.logged;
 
 export const canUndoScan = (scan: ScanEvent, nowMs: number): boolean =>
-  isActiveGrant(scan) && isInUndoWindow(scan.scannedAt, nowMs);
+  isActiveGrant(scan) && isInUndoWindow(scan, nowMs);
 
 /** The server refuses longer text, but gives its first part a verdict. */
 export const truncateScannedText = (text: string): string =>

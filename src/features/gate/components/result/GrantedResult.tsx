@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 
 import {Button, Notice} from '@/shared/design-system';
 import {useClockValue} from '@/shared/hooks';
+import {isInUndoWindow} from '@contract';
 
 import {EntryLoggedLabel} from './EntryLoggedLabel';
 import {GuestCard} from './GuestCard';
@@ -10,7 +11,6 @@ import {useLogEntry} from '../../hooks/useLogEntry';
 import {useUndoScan} from '../../hooks/useUndoScan';
 import {getGrantName} from '../../model/describeScan';
 import type {Grant} from '../../model/scanOutcome';
-import {isInUndoWindow} from '../../model/scanRules';
 import {ButtonRow} from '../ButtonRow';
 import {HolderCard} from '../HolderCard';
 import {UndoSheet} from '../UndoSheet';
@@ -21,11 +21,11 @@ interface GrantedResultProps {
 }
 
 export const GrantedResult = ({grant, closeButton}: GrantedResultProps) => {
-  const {scanId, scannedAt, subjectType, card, guestLabel} = grant;
+  const {scanId, subjectType, card, guestLabel} = grant;
   const entrantName = getGrantName(grant);
   const log = useLogEntry();
   const undo = useUndoScan(scanId);
-  const canUndo = useClockValue(nowMs => isInUndoWindow(scannedAt, nowMs));
+  const canUndo = useClockValue(nowMs => isInUndoWindow(grant, nowMs));
 
   if (undo.isUndone) {
     return (
