@@ -1,8 +1,8 @@
 import {millisecondsInHour} from 'date-fns/constants';
 
-import {LIMITS, REFUSALS, type ReplyOf} from '@contract';
+import {hasStarted, LIMITS, REFUSALS, type ReplyOf} from '@contract';
 
-import {hasStarted, type CourtSlot} from './slots';
+import type {CourtSlot} from './slots';
 
 export interface MyBooking extends CourtSlot {
   id: string;

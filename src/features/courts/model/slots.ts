@@ -1,16 +1,11 @@
 import {formatRelativeDate, shiftDate} from '@/shared/time';
-import {LIMITS, type Court, type Slot} from '@contract';
+import {hasStarted, LIMITS, type Court, type Slot} from '@contract';
 
 /** One hour on one court. */
 export interface CourtSlot extends Omit<Slot, 'state'> {
   court: Court;
   date: string;
 }
-
-export const hasStarted = (
-  {startsAt}: Pick<Slot, 'startsAt'>,
-  nowMs: number,
-): boolean => nowMs >= Date.parse(startsAt);
 
 export const listBookableDates = (today: string): string[] =>
   Array.from({length: LIMITS.bookingWindowDays}, (_, dayOffset) =>

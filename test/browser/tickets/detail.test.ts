@@ -1,0 +1,96 @@
+import {createScenario} from './scenario';
+import {addCheckpoint, addTicketHolder} from '../../support/backend';
+
+test('raises the brightness while the code is shown', async () => {
+  const {openDetail} = await createScenario();
+
+  const phone = await openDetail();
+  await phone.readQrCode();
+
+  expect(await phone.getDeviceState()).toMatchObject({
+    isBrightnessRaised: true,
+  });
+});
+
+test("shows the ticket's check-in without a refresh", async () => {
+  const {campus, ticket, openDetail} = await createScenario();
+  const {scan} = await addCheckpoint(campus);
+  const phone = await openDetail();
+
+  await scan('ticket', ticket);
+  await phone.fastForward(5_000);
+
+  await phone.expectText('Used', /^Checked in · Today, 10:0\d$/);
+});
+
+test('does not poll before the doors open', async () => {
+  const {openDetail} = await createScenario({
+    doorsOpenAt: '2030-05-14T11:00:00.000Z',
+    startsAt: '2030-05-14T12:00:00.000Z',
+  });
+  const phone = await openDetail();
+  await phone.readQrCode();
+  const initialCallCount = phone.listCalls('getTickets').length;
+
+  await phone.fastForward(20_000);
+  await phone.expectText(/^New code in \d s$/);
+
+  expect(phone.listCalls('getTickets')).toHaveLength(initialCallCount);
+});
+
+test("the host's phone admits a guest who has no phone", async () => {
+  const {campus, addPass, openDetail} = await createScenario();
+  const {scanText} = await addCheckpoint(campus);
+  await addPass('Gran');
+  const phone = await openDetail();
+
+  await phone.tap('Show code for Gran');
+  await phone.expectText('Admit one guest');
+  const verdict = await scanText(await phone.readQrCode());
+
+  expect(verdict).toMatchObject({result: 'granted', guestLabel: 'Gran'});
+});
+
+test("a link to another student's ticket leads back to the list", async () => {
+  const {campus, openLink} = await createScenario();
+  const otherHolder = await addTicketHolder(campus);
+
+  const phone = await openLink(`lanyard://tickets/${otherHolder.ticket.id}`);
+  await phone.expectText('Ticket not found');
+  await phone.tap('See your tickets');
+
+  await phone.expectText('Upcoming');
+});
+
+test.each(['light', 'dark'])(
+  'the ticket screens pass axe in the %s theme',
+  async colorScheme => {
+    const {addPass, openLink} = await createScenario();
+    await addPass('Gran');
+    const phone = await openLink('lanyard://tickets', {colorScheme});
+    await phone.expectText('Upcoming');
+    expect(await phone.findAxeViolations()).toEqual([]);
+
+    await phone.tap(/Graduation Ceremony/);
+    await phone.readQrCode();
+    expect(await phone.findAxeViolations()).toEqual([]);
+
+    await phone.tap('Share pass');
+    await phone.expectText('Create and share');
+    expect(await phone.findAxeViolations()).toEqual([]);
+  },
+);
+
+test('the code decodes at 320×568 with 200% text and an 80-character title', async () => {
+  const {ticket, openDetail} = await createScenario({
+    title:
+      'School of Engineering and Applied Sciences Commencement and Awards Ceremony 2030',
+  });
+
+  const phone = await openDetail({
+    viewport: {width: 320, height: 568},
+    textScale: 2,
+  });
+
+  expect(await phone.readQrCode()).toContain(ticket.id);
+});
