@@ -5,16 +5,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useTheme} from '../theme';
 import {CORNERS, SPACE} from '../tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useSheetModal} from './useSheetModal';
 
 const ANIMATION = {duration: 200};
 
@@ -28,28 +27,11 @@ interface SheetProps {
 export const Sheet = ({title, onClose, children}: SheetProps) => {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const isScreenFocused = useIsFocused();
-  const modalRef = useRef<BottomSheetModal>(null);
-
-  useHardwareBack(true, onClose);
-  useEffect(() => modalRef.current?.present(), []);
-  // A deep link can navigate away while the sheet is open.
-  useEffect(() => {
-    if (!isScreenFocused) {
-      onClose();
-    }
-  }, [isScreenFocused, onClose]);
-
-  const handleDismiss = () => {
-    // After an unmount, a late `onClose` could close the next sheet.
-    if (modalRef.current) {
-      onClose();
-    }
-  };
+  const modalProps = useSheetModal(onClose);
 
   return (
     <BottomSheetModal
-      ref={modalRef}
+      {...modalProps}
       accessible={false}
       accessibilityLabel={null}
       accessibilityRole={null}
@@ -60,7 +42,6 @@ export const Sheet = ({title, onClose, children}: SheetProps) => {
       containerComponent={renderContainer}
       handleComponent={null}
       keyboardBlurBehavior="restore"
-      onDismiss={handleDismiss}
       topInset={insets.top + SPACE.lg}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
