@@ -1,3 +1,4 @@
 export * from './campusCalendar';
 export * from './dates';
+export * from './listDates';
 export * from './serverClock';

@@ -1,8 +1,9 @@
 import {Row, RowGroup, Sheet} from '@/shared/design-system';
 import {formatDate} from '@/shared/time';
 
+import {CourseName} from './CourseName';
+import {CourseStripe} from './CourseStripe';
 import {formatKind, formatRoom, formatTimeRange} from '../model/classLabels';
-import {formatCourseSummary} from '../model/courses';
 import type {ClassOccurrence} from '../model/timetable';
 
 interface ClassSheetProps {
@@ -14,7 +15,10 @@ export const ClassSheet = ({occurrence, onClose}: ClassSheetProps) => {
   const {code, credits, title, tone} = occurrence.course;
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={formatKind(occurrence)} onClose={onClose}>
+      <CourseStripe tone={tone}>
+        <CourseName title={title} code={code} credits={credits} />
+      </CourseStripe>
       <RowGroup>
         <Row
           title={formatTimeRange(occurrence)}
@@ -25,12 +29,6 @@ export const ClassSheet = ({occurrence, onClose}: ClassSheetProps) => {
         <Row
           title={formatRoom(occurrence)}
           icon="location-outline"
-          tone={tone}
-        />
-        <Row
-          title={formatKind(occurrence)}
-          subtitle={formatCourseSummary(code, credits)}
-          icon="book-outline"
           tone={tone}
         />
       </RowGroup>

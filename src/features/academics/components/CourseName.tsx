@@ -1,8 +1,7 @@
 import {View} from 'react-native';
 
 import {AppText} from '@/shared/design-system';
-
-import {formatCourseSummary} from '../model/courses';
+import {formatCount} from '@/shared/lib/formatCount';
 
 interface CourseNameProps {
   title: string;
@@ -16,7 +15,7 @@ export const CourseName = ({title, code, credits}: CourseNameProps) => (
       {title}
     </AppText>
     <AppText variant="bodySmall" color="secondary">
-      {formatCourseSummary(code, credits)}
+      {code} · {formatCount(credits, 'credit')}
     </AppText>
   </View>
 );

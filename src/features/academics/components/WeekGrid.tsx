@@ -10,20 +10,26 @@ import type {ClassOccurrence, ScheduleDay} from '../model/timetable';
 
 interface WeekGridProps {
   days: ScheduleDay[];
-  /** A grid that is wider than the screen opens at this date's column. */
+  /** A grid that is wider than the screen opens with this date in view. */
   focusedDate: string;
   onSelectClass: (occurrence: ClassOccurrence) => void;
 }
 
 export const WeekGrid = ({days, focusedDate, onSelectClass}: WeekGridProps) => {
   const {colors} = useTheme();
-  const {axis, axisWidth, columns, isScrollable, setLabelHeight} =
-    useWeekGridLayout(days);
+  const layout = useWeekGridLayout(days);
+  const {axis, columns, isScrollable} = layout;
   const scrollViewRef = useRef<ScrollView>(null);
 
   const scrollToFocusedDate = () => {
     const column = columns.find(({date}) => date === focusedDate);
-    scrollViewRef.current?.scrollTo({x: column?.left, animated: false});
+    if (column) {
+      const hiddenWidth = column.left + column.width - layout.availableWidth;
+      scrollViewRef.current?.scrollTo({
+        x: Math.max(hiddenWidth, 0),
+        animated: false,
+      });
+    }
   };
 
   return (
@@ -42,7 +48,7 @@ export const WeekGrid = ({days, focusedDate, onSelectClass}: WeekGridProps) => {
           styles.grid,
           {backgroundColor: colors.card, borderColor: colors.line},
         ]}>
-        <WeekGridAxis axis={axis} width={axisWidth} />
+        <WeekGridAxis axis={axis} width={layout.axisWidth} />
         <ScrollView
           ref={scrollViewRef}
           horizontal
@@ -53,7 +59,7 @@ export const WeekGrid = ({days, focusedDate, onSelectClass}: WeekGridProps) => {
               key={column.date}
               axis={axis}
               column={column}
-              onLabelLayout={setLabelHeight}
+              onLabelLayout={layout.setLabelHeight}
               onSelectClass={onSelectClass}
             />
           ))}

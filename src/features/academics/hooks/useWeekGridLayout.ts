@@ -18,6 +18,7 @@ export const useWeekGridLayout = (days: ScheduleDay[]) => {
   return {
     ...layOutWeekGrid(days, {availableWidth, textScale, labelHeights}),
     axisWidth,
+    availableWidth,
     setLabelHeight: (sessionId: string, height: number) =>
       setLabelHeights(heights => ({...heights, [sessionId]: height})),
   };

@@ -1,5 +1,4 @@
 import type {Tone} from '@/shared/design-system';
-import {formatCount} from '@/shared/lib/formatCount';
 import type {ClassSession, Course} from '@contract';
 
 /** Ordered so that neighbours differ most. The tones repeat from the ninth course. */
@@ -47,7 +46,3 @@ export const joinCourses = (
       .sort(compareSessions),
   }));
 };
-
-/** Returns a text such as "CS 412 · 4 credits". */
-export const formatCourseSummary = (code: string, credits: number): string =>
-  `${code} · ${formatCount(credits, 'credit')}`;

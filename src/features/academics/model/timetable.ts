@@ -1,11 +1,10 @@
 import {daysInWeek} from 'date-fns/constants';
 
-import {getWeekday, type CampusCalendar} from '@/shared/time';
+import {getWeekday, listDates, type CampusCalendar} from '@/shared/time';
 import type {ClassSession, Semester} from '@contract';
 
 import type {EnrolledCourse} from './courses';
 import {isInSemester} from './semester';
-import {listDates} from './weeks';
 
 export interface Timetable {
   semester: Semester | null;

@@ -4,15 +4,13 @@ import {
   countDaysBetween,
   formatDate,
   getWeekday,
+  listDates,
   shiftDate,
 } from '@/shared/time';
 
 /** Returns the Monday of the week that contains `date`. */
 const getWeekStart = (date: string): string =>
   shiftDate(date, 1 - getWeekday(date));
-
-export const listDates = (firstDate: string, dayCount: number): string[] =>
-  Array.from({length: dayCount}, (_, index) => shiftDate(firstDate, index));
 
 /** Returns Monday to Sunday of the week that contains `date`. */
 export const listWeekDates = (date: string): string[] =>

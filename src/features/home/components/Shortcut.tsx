@@ -8,6 +8,7 @@ import {
   type IconName,
   type Tone,
 } from '@/shared/design-system';
+import {useIsTextLarge} from '@/shared/hooks';
 
 interface ShortcutProps {
   label: string;
@@ -23,15 +24,27 @@ export const Shortcut = ({
   tone,
   role = 'button',
   onPress,
-}: ShortcutProps) => (
-  <Touchable role={role} onPress={onPress} style={styles.shortcut}>
-    <IconTile icon={icon} tone={tone} size={56} />
-    <AppText variant="micro" weight="semiBold" color="secondary">
-      {label}
-    </AppText>
-  </Touchable>
-);
+}: ShortcutProps) => {
+  const isTextLarge = useIsTextLarge();
+
+  return (
+    <Touchable
+      role={role}
+      onPress={onPress}
+      style={[styles.shortcut, isTextLarge && styles.wide]}>
+      <IconTile icon={icon} tone={tone} size={56} />
+      <AppText
+        variant="micro"
+        weight="semiBold"
+        color="secondary"
+        maxFontSizeMultiplier={1.7}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   shortcut: {alignItems: 'center', gap: SPACE.sm},
+  wide: {flexBasis: '33%', flexGrow: 1},
 });

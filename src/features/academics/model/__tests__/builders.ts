@@ -4,7 +4,7 @@ import {createCampusCalendar, shiftDate} from '@/shared/time';
 
 import {joinCourses} from '../courses';
 
-export const PROPERTY_OPTIONS = {seed: 2027, numRuns: 100};
+export const PROPERTY_OPTIONS = {seed: 2027};
 
 /** Starts and ends on a Monday. */
 export const SEMESTER = {

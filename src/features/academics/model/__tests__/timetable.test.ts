@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import {listDates} from '@/shared/time';
+
 import {
   createFixedOffsets,
   createSession,
@@ -13,7 +15,6 @@ import {
   listCurrentClasses,
   listNextClasses,
 } from '../timetable';
-import {listDates} from '../weeks';
 
 const MONDAY_CLASS = createSession(1, '08:00', '09:20');
 const FRIDAY_CLASS = createSession(5, '14:00', '15:50');
