@@ -19,14 +19,18 @@ export const formatTimeRange = ({startTime, endTime}: ClassSession): string =>
 export const formatWeeklyTime = (session: ClassSession): string =>
   `${WEEKDAY_LABELS[session.weekday - 1]} ${formatTimeRange(session)}`;
 
-/** Returns every detail of a class, for screen readers. */
-export const describeClass = (occurrence: ClassOccurrence): string =>
-  [
-    `${occurrence.course.code} ${occurrence.course.title}`,
+/** Names a grid block. The name starts with the block's text, for voice control. */
+export const describeClass = (occurrence: ClassOccurrence): string => {
+  const {course, date, startTime, endTime} = occurrence;
+  return [
+    course.code,
+    startTime,
     formatKind(occurrence),
-    `${formatDate(occurrence.date, 'EEEE')} ${occurrence.startTime} to ${occurrence.endTime}`,
     formatRoom(occurrence),
+    course.title,
+    `${formatDate(date, 'EEEE')} ${startTime} to ${endTime}`,
   ].join(', ');
+};
 
 const formatDuration = (durationMs: number): string => {
   const totalMinutes = Math.ceil(durationMs / millisecondsInMinute);

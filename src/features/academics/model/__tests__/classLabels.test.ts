@@ -40,7 +40,7 @@ describe('describeClass', () => {
   it('names the course, type, time and room', () => {
     const course = {code: 'CS 412', title: 'Distributed Systems'};
     expect(describeClass({...occurrence, course})).toBe(
-      'CS 412 Distributed Systems, Lecture, Thursday 09:00 to 10:20, Hall 1',
+      'CS 412, 09:00, Lecture, Hall 1, Distributed Systems, Thursday 09:00 to 10:20',
     );
   });
 });
