@@ -28,7 +28,7 @@ test('the card opens the Staff ID, and the photo opens Profile', async () => {
   await phone.tap(/Staff card/);
   await phone.expectText('Staff ID');
   await phone.tap('Back');
-  await phone.tap('Profile');
+  await phone.tap('Your profile');
 
   await phone.expectText(officer.email, 'Sign out');
 });

@@ -1,14 +1,6 @@
 import {IdCard} from '@/features/identity';
-import {LinkList, Screen} from '@/shared/components';
-import {
-  Button,
-  Notice,
-  Portrait,
-  Section,
-  SIZES,
-  Touchable,
-  Wordmark,
-} from '@/shared/design-system';
+import {LinkList, ProfileButton, Screen} from '@/shared/components';
+import {Button, Notice, Section, Wordmark} from '@/shared/design-system';
 import {useProfile, useProfileQuery} from '@/shared/hooks';
 import {useAppNavigation} from '@/shared/navigation';
 
@@ -28,11 +20,7 @@ export const StaffHomeScreen = () => {
     <Screen
       title={<Wordmark />}
       headerAction={
-        <Touchable
-          aria-label="Profile"
-          onPress={() => navigation.navigate('StaffProfile')}>
-          <Portrait person={user} width={SIZES.touchTarget} />
-        </Touchable>
+        <ProfileButton onPress={() => navigation.navigate('StaffProfile')} />
       }
       query={statsQuery.data ? statsQuery : profileQuery}
       onRefresh={() =>
