@@ -1,4 +1,3 @@
-export {takePageErrors} from './chromium';
 export {openPage} from './openPage';
 export {openPhone, type Phone, type PhoneOptions} from './openPhone';
 export {waitFor} from './waitFor';
