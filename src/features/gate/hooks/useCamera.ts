@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useServices, type CameraAccess} from '@/di';
 import {ignoreError} from '@/shared/lib/ignoreError';
 
-export type CameraStatus = CameraAccess['status'] | 'failed';
+type CameraStatus = CameraAccess['status'] | 'failed';
 
 /** Asks for the permission on first use, and tracks the torch and camera errors. */
 export const useCamera = () => {

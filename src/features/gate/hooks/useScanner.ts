@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import {useServices} from '@/di';
+import {useIsScreenVisible} from '@/shared/hooks';
 
 import {useRepeatHint} from './useRepeatHint';
 import {useSelectedGate} from './useSelectedGate';
@@ -12,9 +13,19 @@ export const useScanner = () => {
   const {clock} = useServices();
   const {gate} = useSelectedGate();
   const verification = useVerification('verifyScan');
+  const {outcome, isPending} = verification;
+  const isVisible = useIsScreenVisible();
   const {isHintVisible, showHint, hideHint} = useRepeatHint();
   const [isChoosingGate, setIsChoosingGate] = useState(!gate);
   const [filter] = useState(() => createDecodeFilter(clock.getMonotonicTimeMs));
+  const isReady = isVisible && !isChoosingGate && !isPending && !outcome;
+
+  // Unlocks after the result unmounts, so a second tap cannot discard the next scan.
+  useEffect(() => {
+    if (isReady) {
+      filter.unlockFilter();
+    }
+  }, [filter, isReady]);
 
   const handleDecode = (text: string) => {
     if (!gate || isChoosingGate) {
@@ -31,10 +42,9 @@ export const useScanner = () => {
   };
 
   const closeResult = () => {
-    const {outcome} = verification;
-    filter.unlockFilter(
-      outcome?.result === 'denied' ? outcome.reason : undefined,
-    );
+    if (outcome?.result === 'denied') {
+      filter.recordDenial(outcome.reason);
+    }
     verification.clearOutcome();
   };
 

@@ -4,24 +4,22 @@ import {DENIALS, parseToken} from '@contract';
 export const REPEAT_TIMEOUT_MS = 3_000;
 
 /** These deny one token, so the subject's next token needs its own scan. */
-const TOKEN_DENIALS = new Set<string | undefined>([
+const TOKEN_DENIALS = new Set<string>([
   DENIALS.invalidCode,
   DENIALS.codeExpired,
 ]);
 
-const getSubjectKey = (text: string) => parseToken(text)?.subjectId ?? text;
-
 /** Reduces the camera's stream of decoded frames to one scan for each code shown. */
 export const createDecodeFilter = (getMonotonicTimeMs: () => number) => {
   let isLocked = false;
-  let scannedText = '';
-  let wasTokenDenied = false;
+  let scannedText: string | undefined;
+  let scannedSubjectId: string | undefined;
   let lastSeenAtMs = -Infinity;
 
   const matchesScannedCode = (text: string) =>
-    wasTokenDenied
+    scannedSubjectId === undefined
       ? text === scannedText
-      : getSubjectKey(text) === getSubjectKey(scannedText);
+      : parseToken(text)?.subjectId === scannedSubjectId;
 
   /** A `new` frame locks the filter, which ignores frames until `unlockFilter`. */
   const processFrame = (text: string): 'new' | 'repeat' | 'ignored' => {
@@ -35,13 +33,19 @@ export const createDecodeFilter = (getMonotonicTimeMs: () => number) => {
     }
     isLocked = true;
     scannedText = text;
+    scannedSubjectId = parseToken(text)?.subjectId;
     return 'new';
   };
 
+  const recordDenial = (reason: string) => {
+    if (TOKEN_DENIALS.has(reason)) {
+      scannedSubjectId = undefined;
+    }
+  };
+
   /** The timeout starts here, because the camera points away while a result is read. */
-  const unlockFilter = (denialReason?: string) => {
+  const unlockFilter = () => {
     isLocked = false;
-    wasTokenDenied = TOKEN_DENIALS.has(denialReason);
     lastSeenAtMs = getMonotonicTimeMs();
   };
 
@@ -49,5 +53,5 @@ export const createDecodeFilter = (getMonotonicTimeMs: () => number) => {
     lastSeenAtMs = -Infinity;
   };
 
-  return {processFrame, unlockFilter, allowRepeat};
+  return {processFrame, recordDenial, unlockFilter, allowRepeat};
 };

@@ -82,7 +82,8 @@ test.each([DENIALS.codeExpired, DENIALS.invalidCode])(
   'after "%s", accepts only a different token of that subject',
   reason => {
     const {filter} = createFilterAfterScan();
-    filter.unlockFilter(reason);
+    filter.recordDenial(reason);
+    filter.unlockFilter();
 
     expect(filter.processFrame(TOKEN)).toBe('repeat');
     expect(filter.processFrame(ROTATED_TOKEN)).toBe('new');
@@ -91,7 +92,8 @@ test.each([DENIALS.codeExpired, DENIALS.invalidCode])(
 
 test('after a denial of the subject, treats its next token as a repeat', () => {
   const {filter} = createFilterAfterScan();
-  filter.unlockFilter(DENIALS.ticketUsed);
+  filter.recordDenial(DENIALS.ticketUsed);
+  filter.unlockFilter();
 
   expect(filter.processFrame(ROTATED_TOKEN)).toBe('repeat');
 });

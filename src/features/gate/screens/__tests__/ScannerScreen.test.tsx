@@ -112,12 +112,28 @@ test('stops offering a repeat once the code has left the view', async () => {
   await renderScanner(async () => buildGrant());
   await decodeFrame(TOKEN);
   fireEvent.press(screen.getByText('Scan next'));
+  await advanceTimers();
   await decodeFrame(TOKEN);
   expect(screen.getByText('Scan it again')).toBeOnTheScreen();
 
   await advanceTimers(REPEAT_TIMEOUT_MS);
 
   expect(screen.queryByText('Scan it again')).toBeNull();
+});
+
+test('a double tap on Scan next does not discard the next verdict', async () => {
+  await renderScanner(async ({token}) =>
+    token === TOKEN ? buildGrant() : buildDenial(),
+  );
+  await decodeFrame('not a token');
+
+  fireEvent.press(screen.getByText('Scan next'));
+  fireEvent(getViewfinder(), 'decode', TOKEN);
+  fireEvent.press(screen.getByText('Scan next'));
+  await advanceTimers();
+  await decodeFrame(TOKEN);
+
+  expect(screen.getByText('Granted')).toBeOnTheScreen();
 });
 
 test("Android's back button closes the result, and then the scanner", async () => {
