@@ -82,7 +82,7 @@ describe('the week grid', () => {
     await waitFor(async () => {
       const line = await app.getByRole('img', 'Now, 09:40').boundingBox();
       const block = await app
-        .getControl(/Thursday 09:00 to 10:20/)
+        .getControl(/Thursday 09:00 to 10:20, under way/)
         .boundingBox();
       expect(line.y + line.height / 2).toBeCloseTo(
         block.y + block.height / 2,

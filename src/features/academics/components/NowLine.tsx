@@ -3,21 +3,25 @@ import {StyleSheet, View} from 'react-native';
 import {CORNERS, useTheme} from '@/shared/design-system';
 import {useCampusCalendar, useClockValue} from '@/shared/hooks';
 
-import {findTimeOffset, type TimeAxis} from '../model/timeAxis';
+import {findTimeOffset, getAxisHeight, type TimeAxis} from '../model/timeAxis';
 
-const DOT_SIZE = 8;
+const DOT_SIZE = 6;
 
 interface NowLineProps {
   axis: TimeAxis;
+  axisWidth: number;
 }
 
-export const NowLine = ({axis}: NowLineProps) => {
+/** Lies behind the blocks, where it cannot make a class look struck out. */
+export const NowLine = ({axis, axisWidth}: NowLineProps) => {
   const {tones} = useTheme();
   const time = useClockValue(useCampusCalendar().getTime);
-  const top = findTimeOffset(axis, time);
-  if (top === null) {
+  const offset = findTimeOffset(axis, time);
+  if (offset === null) {
     return null;
   }
+  // Measured from the bottom, because the day headings have no fixed height.
+  const position = {bottom: getAxisHeight(axis) - offset, left: axisWidth};
   const fill = {backgroundColor: tones.red.color};
 
   return (
@@ -25,7 +29,7 @@ export const NowLine = ({axis}: NowLineProps) => {
       accessible
       role="img"
       aria-label={`Now, ${time}`}
-      style={[styles.marker, {top}]}>
+      style={[styles.marker, position]}>
       <View style={[styles.dot, fill]} />
       <View style={[styles.line, fill]} />
     </View>
@@ -36,9 +40,8 @@ const styles = StyleSheet.create({
   marker: {
     alignItems: 'center',
     flexDirection: 'row',
-    left: -DOT_SIZE / 2,
-    marginTop: -DOT_SIZE / 2,
-    pointerEvents: 'none',
+    marginBottom: -DOT_SIZE / 2,
+    marginLeft: -DOT_SIZE,
     position: 'absolute',
     right: 0,
   },

@@ -2,7 +2,9 @@ import {useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {AppText, SPACE, useTheme} from '@/shared/design-system';
+import {useToday} from '@/shared/hooks';
 
+import {NowLine} from './NowLine';
 import {WeekGridAxis} from './WeekGridAxis';
 import {WeekGridColumn} from './WeekGridColumn';
 import {useWeekGridLayout} from '../hooks/useWeekGridLayout';
@@ -17,6 +19,7 @@ interface WeekGridProps {
 
 export const WeekGrid = ({days, focusedDate, onSelectClass}: WeekGridProps) => {
   const {colors} = useTheme();
+  const today = useToday();
   const layout = useWeekGridLayout(days);
   const {axis, columns, isScrollable} = layout;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -49,6 +52,9 @@ export const WeekGrid = ({days, focusedDate, onSelectClass}: WeekGridProps) => {
           {backgroundColor: colors.card, borderColor: colors.line},
         ]}>
         <WeekGridAxis axis={axis} width={layout.axisWidth} />
+        {days.some(({date}) => date === today) && (
+          <NowLine axis={axis} axisWidth={layout.axisWidth} />
+        )}
         <ScrollView
           ref={scrollViewRef}
           horizontal
@@ -59,6 +65,7 @@ export const WeekGrid = ({days, focusedDate, onSelectClass}: WeekGridProps) => {
               key={column.date}
               axis={axis}
               column={column}
+              isToday={column.date === today}
               onLabelLayout={layout.setLabelHeight}
               onSelectClass={onSelectClass}
             />

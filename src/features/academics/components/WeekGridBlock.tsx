@@ -17,29 +17,33 @@ const MAX_ROOM_LINE_COUNT = 4;
 
 interface WeekGridBlockProps {
   block: GridBlock;
+  isUnderWay: boolean;
   onLabelLayout: (sessionId: string, height: number) => void;
   onPress: (occurrence: ClassOccurrence) => void;
 }
 
 export const WeekGridBlock = ({
   block: {occurrence, frame},
+  isUnderWay,
   onLabelLayout,
   onPress,
 }: WeekGridBlockProps) => {
   const {tones} = useTheme();
   const {id, course, startTime, room} = occurrence;
+  const {color, tint} = tones[course.tone];
+  const backgroundColor = isUnderWay ? color : tint;
   const textProps = {
     variant: 'micro',
-    color: course.tone,
+    color: isUnderWay ? 'onTone' : course.tone,
     isCentered: true,
   } as const;
 
   return (
     <Touchable
-      aria-label={describeClass(occurrence)}
+      aria-label={describeClass(occurrence) + (isUnderWay ? ', under way' : '')}
       onPress={() => onPress(occurrence)}
       style={[styles.block, frame]}>
-      <View style={[styles.fill, {backgroundColor: tones[course.tone].tint}]} />
+      <View style={[styles.fill, {backgroundColor}]} />
       <View
         onLayout={event => onLabelLayout(id, event.nativeEvent.layout.height)}
         style={styles.label}>

@@ -1,18 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '@/shared/design-system';
-import {useToday} from '@/shared/hooks';
+import {useCurrentMinuteMs} from '@/shared/hooks';
 
-import {NowLine} from './NowLine';
 import {WeekGridBlock} from './WeekGridBlock';
 import {WeekGridHeading} from './WeekGridHeading';
 import {listHours, type TimeAxis} from '../model/timeAxis';
-import type {ClassOccurrence} from '../model/timetable';
+import {isUnderWay, type ClassOccurrence} from '../model/timetable';
 import type {GridColumn} from '../model/weekGrid';
 
 interface WeekGridColumnProps {
   axis: TimeAxis;
   column: GridColumn;
+  isToday: boolean;
   onLabelLayout: (sessionId: string, height: number) => void;
   onSelectClass: (occurrence: ClassOccurrence) => void;
 }
@@ -20,11 +20,12 @@ interface WeekGridColumnProps {
 export const WeekGridColumn = ({
   axis,
   column: {date, width, blocks},
+  isToday,
   onLabelLayout,
   onSelectClass,
 }: WeekGridColumnProps) => {
   const {colors} = useTheme();
-  const isToday = useToday() === date;
+  const nowMs = useCurrentMinuteMs();
   const cellStyle = [
     styles.cell,
     {borderColor: colors.line, height: axis.hourHeight},
@@ -41,11 +42,11 @@ export const WeekGridColumn = ({
           <WeekGridBlock
             key={block.occurrence.id}
             block={block}
+            isUnderWay={isUnderWay(block.occurrence, nowMs)}
             onLabelLayout={onLabelLayout}
             onPress={onSelectClass}
           />
         ))}
-        {isToday && <NowLine axis={axis} />}
       </View>
     </View>
   );

@@ -37,12 +37,14 @@ export const createTimeAxis = (spans: TimeSpan[]): TimeAxis => {
 export const listHours = ({startHour, hourCount}: TimeAxis): number[] =>
   Array.from({length: hourCount}, (_, index) => startHour + index);
 
+export const getAxisHeight = ({hourCount, hourHeight}: TimeAxis): number =>
+  hourCount * hourHeight;
+
 export const getMinuteOffset = (axis: TimeAxis, minuteOfDay: number): number =>
   Math.round((minuteOfDay / minutesInHour - axis.startHour) * axis.hourHeight);
 
 /** Returns the offset of `time` from the top, or null outside the axis. */
 export const findTimeOffset = (axis: TimeAxis, time: string): number | null => {
   const offset = getMinuteOffset(axis, toMinuteOfDay(time));
-  const axisHeight = axis.hourCount * axis.hourHeight;
-  return offset >= 0 && offset < axisHeight ? offset : null;
+  return offset >= 0 && offset < getAxisHeight(axis) ? offset : null;
 };
