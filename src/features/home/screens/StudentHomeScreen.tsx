@@ -6,13 +6,12 @@ import {
   UpcomingClasses,
 } from '@/features/academics';
 import {NextTicketCard, useTicketsQuery} from '@/features/tickets';
-import {Screen} from '@/shared/components';
+import {ProfileButton, Screen} from '@/shared/components';
 import {SPACE, Touchable, Wordmark} from '@/shared/design-system';
 import {useProfileQuery} from '@/shared/hooks';
 import {useAppNavigation} from '@/shared/navigation';
 
 import {GreetingBanner} from '../components/GreetingBanner';
-import {ProfileButton} from '../components/ProfileButton';
 import {Shortcuts} from '../components/Shortcuts';
 
 export const StudentHomeScreen = () => {
@@ -21,13 +20,15 @@ export const StudentHomeScreen = () => {
   const ticketsQuery = useTicketsQuery();
 
   const openAcademic = () => navigation.navigate('Academic');
+  const openProfile = () =>
+    navigation.navigate('StudentTabs', {screen: 'Profile'});
   const refreshQueries = () =>
     Promise.all([profileQuery.refetch(), ticketsQuery.refetch()]);
 
   return (
     <Screen
       title={<Wordmark />}
-      headerAction={<ProfileButton />}
+      headerAction={<ProfileButton onPress={openProfile} />}
       query={profileQuery}
       onRefresh={refreshQueries}>
       <View>
