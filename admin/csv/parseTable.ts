@@ -83,19 +83,9 @@ const describeIssue = (
   return {column, cause: cell ? `${quoteCell(cell)} ${message}` : 'is empty'};
 };
 
-/**
- * Returns the records that are wider than `header`, as an unquoted delimiter
- * makes them. A delimiter at the end of every record is harmless.
- */
-const findOverflowingRecords = (records: CsvRecord[], header: Header) => {
-  const columnCount = header.cells.length;
-  const wideRecords = records.filter(({cells}) => cells.length > columnCount);
-  return new Set(
-    wideRecords.length === records.length
-      ? wideRecords.filter(({cells}) => cells.slice(columnCount).some(Boolean))
-      : wideRecords,
-  );
-};
+/** Even an empty surplus cell can mean that an unquoted delimiter shifted the others. */
+const describeSurplusCells = ({cells}: CsvRecord, header: Header): string =>
+  `has ${cells.length} cells, but the header has ${header.cells.length}. Remove the extra ${quoteCell(header.delimiter)}, or put quotation marks around the cell that holds it`;
 
 const parseRows = <Schema extends RowSchema>(
   fileName: string,
@@ -114,14 +104,13 @@ const parseRows = <Schema extends RowSchema>(
     header.delimiter,
     header.line + 1,
   ).filter(({cells}) => !isEqual(cells, header.cells));
-  const overflowingRecords = findOverflowingRecords(records, header);
 
   for (const record of records) {
     const {line} = record;
     const cells = mapCellsToColumns(record.cells, header);
     const result = schema.safeParse(cells);
-    if (overflowingRecords.has(record)) {
-      const cause = `has ${record.cells.length} cells, but the header has ${header.cells.length}. Put quotation marks around a cell that holds ${quoteCell(header.delimiter)}`;
+    if (record.cells.length > header.cells.length) {
+      const cause = describeSurplusCells(record, header);
       table.invalidRows.push(cells);
       table.faults.push({fileName, line, cause});
     } else if (result.success) {
