@@ -112,6 +112,23 @@ test('entries --output writes to the file', async () => {
   expect(csv).toContain('scannedAt,gate,result');
 });
 
+test('entries exits with 1 when it cannot write its output', async () => {
+  const result = await runWithDirectory({}, directory =>
+    runCommand(
+      'entries',
+      '--from=2027-03-04',
+      '--to=2027-03-05',
+      '--output',
+      path.join(directory, 'missing/entries.csv'),
+    ),
+  );
+
+  expect(result).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('no such file or directory'),
+  });
+});
+
 test('a command without --project exits with 1', async () => {
   expect(await runAdmin(['suspend', '0012345'])).toMatchObject({
     exitCode: 1,
