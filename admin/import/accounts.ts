@@ -8,7 +8,7 @@ import type {DocumentsById} from '../readDocuments';
 
 /** The maximum of both `listUsers` and `importUsers`. */
 const ACCOUNT_BATCH_SIZE = 1000;
-const UPDATE_CONCURRENCY = 8;
+const REQUEST_CONCURRENCY = 4;
 
 interface Account {
   uid: string;
@@ -37,7 +37,7 @@ const createAccounts = async (
   accounts: Account[],
   progress: Progress,
 ) => {
-  for (const batch of chunk(accounts, ACCOUNT_BATCH_SIZE)) {
+  const createBatch = async (batch: Account[]) => {
     const {
       errors: [failure],
     } = await auth.importUsers(batch);
@@ -47,7 +47,10 @@ const createAccounts = async (
       );
     }
     progress.advance(batch.length);
-  }
+  };
+  await forEachAsync(chunk(accounts, ACCOUNT_BATCH_SIZE), createBatch, {
+    concurrency: REQUEST_CONCURRENCY,
+  });
 };
 
 /**
@@ -68,7 +71,7 @@ const changeEmails = async (
     async ({uid}) => {
       await auth.updateUser(uid, {email: `${uid}@email-change.invalid`});
     },
-    {concurrency: UPDATE_CONCURRENCY},
+    {concurrency: REQUEST_CONCURRENCY},
   );
   await forEachAsync(
     accounts,
@@ -76,7 +79,7 @@ const changeEmails = async (
       await auth.updateUser(uid, {email});
       progress.advance(1);
     },
-    {concurrency: UPDATE_CONCURRENCY},
+    {concurrency: REQUEST_CONCURRENCY},
   );
 };
 

@@ -1,3 +1,4 @@
+import type {Auth} from 'firebase-admin/auth';
 import type {DocumentData} from 'firebase-admin/firestore';
 
 import {planAccounts, readAccountEmails, type EmailsByUid} from './accounts';
@@ -28,6 +29,13 @@ const WRITE_ORDER = [
   'links',
 ] as const;
 
+/** Only a roster can change an account. */
+const readRosterAccounts = async (
+  auth: Auth,
+  {tables}: Source,
+): Promise<EmailsByUid> =>
+  tables.people.rows.length > 0 ? readAccountEmails(auth) : new Map();
+
 /**
  * Compares `source` with the project and returns the steps in write order.
  * Writes nothing, and throws `ImportRefusedError` if there is any fault.
@@ -39,11 +47,11 @@ export const planImport = async (
 ): Promise<ImportStep[]> => {
   const {tables, photoFiles} = source;
   progress.start('Reading the database and the accounts', 2);
-  const stored = await readStoredCampus(store, source);
-  progress.advance(1);
-  const accountEmails: EmailsByUid =
-    tables.people.rows.length > 0 ? await readAccountEmails(auth) : new Map();
-  progress.advance(1);
+  const advance = () => progress.advance(1);
+  const [stored, accountEmails] = await Promise.all([
+    readStoredCampus(store, source).finally(advance),
+    readRosterAccounts(auth, source).finally(advance),
+  ]);
 
   const target = buildTargetCampus(source, stored);
   const photos = await planPhotoFiles(

@@ -60,12 +60,18 @@ export const readStoredCampus = async (store: Store, source: Source) => {
   ].map(toEventId);
   const ticketIds = tickets.rows.map(({values}) => toTicketId(values));
 
+  // These three hold a document for each person, so they are read concurrently.
+  const [people, photos, transcripts] = await Promise.all([
+    readPeople(store, source),
+    readPhotos(store, source),
+    readDocumentsById(store.transcripts, transcriptIds),
+  ]);
   return {
-    people: await readPeople(store, source),
-    ...(await readPhotos(store, source)),
+    people,
+    ...photos,
+    transcripts,
     semesters: await queryDocuments(store.semesters),
     courses: await readDocumentsById(store.courses, courseIds),
-    transcripts: await readDocumentsById(store.transcripts, transcriptIds),
     gates: await queryDocuments(store.gates),
     events: await readDocumentsById(store.events, eventIds),
     tickets: await readDocumentsById(store.tickets, ticketIds),

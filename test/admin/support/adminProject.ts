@@ -26,8 +26,21 @@ export const importTables = (
     importDirectory(context, directory),
   );
 
+const deleteProjectData = (projectId: string) =>
+  Promise.all(
+    [
+      [process.env.FIRESTORE_EMULATOR_HOST, 'databases/(default)/documents'],
+      [process.env.FIREBASE_AUTH_EMULATOR_HOST, 'accounts'],
+    ].map(([host, resource]) =>
+      fetch(`http://${host}/emulator/v1/projects/${projectId}/${resource}`, {
+        method: 'DELETE',
+        headers: {Authorization: 'Bearer owner'},
+      }),
+    ),
+  );
+
 /** An empty project with its own accounts, which no client can sign in to. */
-export const createAdminProject = (timeZone = 'UTC') => {
+export const createAdminProject = () => {
   const projectId = `demo-${generateId()}`;
   const app = initializeEmulatorApp(projectId, projectId);
   const store = createStore(getFirestore(app));
@@ -37,7 +50,7 @@ export const createAdminProject = (timeZone = 'UTC') => {
     projectId,
     store,
     auth,
-    timeZone,
+    timeZone: 'UTC',
     readPerson: async (sourceId: string) =>
       (await store.people.doc(toPersonId(sourceId)).get()).data(),
     readPhoto: async (sourceId: string) =>
@@ -58,6 +71,7 @@ export const createAdminProject = (timeZone = 'UTC') => {
       ]);
     },
     close: async () => {
+      await deleteProjectData(projectId);
       await store.database.terminate();
       await deleteApp(app);
     },
