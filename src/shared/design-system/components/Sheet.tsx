@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   },
   content: {gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md},
   header: {alignItems: 'center', flexDirection: 'row', marginRight: -SPACE.sm},
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
 });
