@@ -1,4 +1,4 @@
-import {formatRelativeDate, shiftDate} from '@/shared/time';
+import {formatRelativeDate, listDates} from '@/shared/time';
 import {hasStarted, LIMITS, type Court, type Slot} from '@contract';
 
 /** One hour on one court. */
@@ -8,9 +8,7 @@ export interface CourtSlot extends Omit<Slot, 'state'> {
 }
 
 export const listBookableDates = (today: string): string[] =>
-  Array.from({length: LIMITS.bookingWindowDays}, (_, dayOffset) =>
-    shiftDate(today, dayOffset),
-  );
+  listDates(today, LIMITS.bookingWindowDays);
 
 export const listFutureSlots = (slots: Slot[], nowMs: number): Slot[] =>
   slots.filter(slot => !hasStarted(slot, nowMs));

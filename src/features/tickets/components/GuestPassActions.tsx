@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Button, SPACE} from '@/shared/design-system';
+import {Button, CORNERS, SPACE} from '@/shared/design-system';
 import {useAppNavigation} from '@/shared/navigation';
 
 import type {NamedPass} from '../model/guestPasses';
@@ -59,6 +59,10 @@ export const GuestPassActions = ({
 };
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
-  button: {flexGrow: 1, paddingHorizontal: SPACE.xs},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs},
+  button: {
+    borderRadius: CORNERS.inner,
+    flexGrow: 1,
+    paddingHorizontal: SPACE.xs,
+  },
 });
