@@ -14,23 +14,21 @@ export interface AdminContext {
 }
 
 /**
- * Runs `operation` on `projectId`, then closes the connections. The credentials
- * and the service addresses come from Firebase's environment variables.
+ * Runs `operation` on `projectId`. The credentials and the service addresses
+ * come from Firebase's environment variables.
  */
 export const runOnProject = async <Result>(
   projectId: string,
   operation: (context: AdminContext) => Promise<Result>,
 ): Promise<Result> => {
   const app = initializeApp({projectId}, randomUUID());
-  const database = getFirestore(app);
   try {
     return await operation({
-      store: createStore(database),
+      store: createStore(getFirestore(app)),
       auth: getAuth(app),
       timeZone: campusConfig.timeZone,
     });
   } finally {
-    await database.terminate();
     await deleteApp(app);
   }
 };

@@ -13,6 +13,6 @@ for (const command of [importCommand, ...personCommands, ...exportCommands]) {
 }
 
 program.parseAsync().catch((error: unknown) => {
-  console.error(getErrorMessage(error));
-  process.exitCode = 1;
+  // An abandoned query stream or queued writes would keep the process running.
+  process.stderr.write(`${getErrorMessage(error)}\n`, () => process.exit(1));
 });

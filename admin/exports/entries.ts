@@ -1,4 +1,4 @@
-import type {Query, QuerySnapshot} from 'firebase-admin/firestore';
+import type {Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 
 import type {ScanDocument, Store} from '@functions/store';
 
@@ -8,7 +8,6 @@ import type {ExportRow, ExportTable} from './writeCsv';
 import type {AdminContext} from '../context';
 import {queryDocuments} from '../readDocuments';
 
-const PAGE_SIZE = 5000;
 const COLUMNS = [
   'scannedAt',
   'gate',
@@ -69,14 +68,13 @@ const toEntryRow = (
   undoneAt: formatCampusTime(scan.undoneAt, timeZone),
 });
 
-/** Reads in pages: an abandoned `query.stream()` stays open and blocks the exit. */
 async function* streamEntryRows(query: Query<ScanDocument>, timeZone: string) {
-  let pageQuery: Query<ScanDocument> | undefined = query.limit(PAGE_SIZE);
-  while (pageQuery) {
-    const page: QuerySnapshot<ScanDocument> = await pageQuery.get();
-    yield* page.docs.map(snapshot => toEntryRow(snapshot.data(), timeZone));
-    const lastOfFullPage = page.docs[PAGE_SIZE - 1];
-    pageQuery = lastOfFullPage && pageQuery.startAfter(lastOfFullPage);
+  // The SDK types this object stream as a stream of bytes.
+  const snapshots = query.stream() as unknown as AsyncIterable<
+    QueryDocumentSnapshot<ScanDocument>
+  >;
+  for await (const snapshot of snapshots) {
+    yield toEntryRow(snapshot.data(), timeZone);
   }
 }
 

@@ -113,6 +113,15 @@ test('entries --output writes to the file', async () => {
 });
 
 test('entries exits with 1 when it cannot write its output', async () => {
+  // More scans than a stream buffers, so the query is still open at the failure.
+  const batch = project.store.database.batch();
+  for (let index = 0; index < 200; index++) {
+    batch.create(project.store.scans.doc(), {
+      scannedAt: '2027-03-04T18:00:00.000Z',
+    });
+  }
+  await batch.commit();
+
   const result = await runWithDirectory({}, directory =>
     runCommand(
       'entries',
