@@ -51,7 +51,8 @@ export const guestLabelSchema = userTextSchema.regex(
 
 export const ticketCallables = {
   getTickets: {
-    request: emptySchema,
+    /** With `ticketId`, the reply holds that ticket alone, if the caller owns it. */
+    request: z.object({ticketId: idSchema.nullish()}),
     reply: z.object({tickets: z.array(ticketSchema)}),
   },
   createGuestPass: {

@@ -81,6 +81,23 @@ test('getTickets makes as many requests for 41 tickets as for one', async () => 
   expect(await countRequests()).toBe(countForOneTicket);
 });
 
+test("getTickets with a ticketId reads none of the student's other tickets", async () => {
+  const {student, ticket} = await addTicketHolder(campus);
+  const countReads = async () =>
+    (
+      await measureDatabaseUsage(() =>
+        student.call('getTickets', {ticketId: ticket.id}),
+      )
+    ).readCount;
+  await campus.addPass(student, ticket);
+  const countForOneTicket = await countReads();
+
+  const otherTicket = await campus.addTicket(student, await campus.addEvent());
+  await campus.addPass(student, otherTicket);
+
+  expect(await countReads()).toBe(countForOneTicket);
+});
+
 test("no callable reads more documents as other people's data grows", async () => {
   const {database, gates, courts} = campus.store;
   const initialReadCounts = await measureEveryCallable(

@@ -54,6 +54,7 @@ test('every query of the functions has its index', async () => {
   const queries = await recordQueryShapes(async () => {
     await fetchPassView(pass.link);
     await officer.call('getProfile');
+    await call('getTickets', {ticketId: pass.ticketId});
     for (const name of CALLABLE_NAMES) {
       await call(name);
     }

@@ -57,6 +57,24 @@ describe('getTickets', () => {
 
     expect(await getTicket()).toMatchObject({passes, activePassCount: 2});
   });
+
+  test('returns only the ticket that ticketId names, with its passes', async () => {
+    await campus.addTicket(student, await campus.addEvent());
+    const pass = await createPass();
+
+    const {tickets} = await student.call('getTickets', {ticketId: ticket.id});
+
+    expect(tickets).toMatchObject([{id: ticket.id, passes: [pass]}]);
+  });
+
+  test("returns nothing for the ticketId of another student's ticket", async () => {
+    await createPass();
+    const otherStudent = await campus.addStudent();
+
+    const reply = await otherStudent.call('getTickets', {ticketId: ticket.id});
+
+    expect(reply).toEqual({tickets: []});
+  });
 });
 
 describe('createGuestPass', () => {

@@ -1,15 +1,21 @@
+import {FieldPath} from 'firebase-admin/firestore';
+
 import type {Ticket} from '@contract';
 
 import type {CallContext} from '../callable';
 import {getTicketStatus, readByIds, readQuery} from '../store';
 
-/** Reads the tickets of `ownerId` with their events, sorted by event start. */
+/** Reads the tickets of `ownerId`, or only `ticketId`, with their events, sorted by event start. */
 export const readTickets = async (
   {store, nowMs}: CallContext,
   ownerId: string,
+  ticketId?: string | null,
 ): Promise<Omit<Ticket, 'passes'>[]> => {
+  const ownedTickets = store.tickets.where('ownerId', '==', ownerId);
   const tickets = await readQuery(
-    store.tickets.where('ownerId', '==', ownerId),
+    ticketId
+      ? ownedTickets.where(FieldPath.documentId(), '==', ticketId)
+      : ownedTickets,
   );
   const eventsById = await readByIds(
     store.events,
