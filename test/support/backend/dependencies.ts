@@ -1,3 +1,4 @@
+import {once} from 'es-toolkit';
 import {initializeApp} from 'firebase-admin/app';
 
 import {campusConfig} from '@campus';
@@ -38,5 +39,5 @@ export const createDependencies = ({
   getNowMs,
   getSigningSecret: () => signingSecret,
   getPassPageUrl: host => `http://${host}${FUNCTIONS_PATH}/passPage`,
-  loadPassPageAssets: buildPassPageAssets,
+  loadPassPageAssets: once(buildPassPageAssets),
 });
