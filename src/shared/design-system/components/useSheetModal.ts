@@ -9,7 +9,7 @@ const OPEN_RETRY_INTERVAL_MS = 500;
 /** Presents a `BottomSheetModal` on mount. Returns the props to pass to it. */
 export const useSheetModal = (onClose: () => void) => {
   const ref = useRef<BottomSheetModal>(null);
-  const [hasAnimated, setHasAnimated] = useState(false);
+  const [hasMoved, setHasMoved] = useState(false);
   const isScreenFocused = useIsFocused();
 
   useHardwareBack(true, onClose);
@@ -17,7 +17,7 @@ export const useSheetModal = (onClose: () => void) => {
 
   // If the JS thread is busy at mount, the library can leave the sheet off screen.
   useEffect(() => {
-    if (hasAnimated) {
+    if (hasMoved) {
       return;
     }
     const timer = setInterval(
@@ -25,7 +25,7 @@ export const useSheetModal = (onClose: () => void) => {
       OPEN_RETRY_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [hasAnimated]);
+  }, [hasMoved]);
 
   // A deep link can navigate away while the sheet is open.
   useEffect(() => {
@@ -36,7 +36,9 @@ export const useSheetModal = (onClose: () => void) => {
 
   return {
     ref,
-    onAnimate: () => setHasAnimated(true),
+    onAnimate: () => setHasMoved(true),
+    // With reduced motion, the library calls only `onChange`.
+    onChange: () => setHasMoved(true),
     onDismiss: () => {
       // After an unmount, a late `onClose` could close the next sheet.
       if (ref.current) {
