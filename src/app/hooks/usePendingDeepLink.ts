@@ -9,7 +9,12 @@ import {parseDeepLink, type DeepLink} from '../navigation/parseDeepLink';
 export const usePendingDeepLink = () => {
   const {linking} = useServices();
   const [deepLink, setDeepLink] = useState<DeepLink | null>(null);
-  const clearDeepLink = useCallback(() => setDeepLink(null), []);
+  // A newer link can arrive while `handledLink` is being opened.
+  const clearDeepLink = useCallback(
+    (handledLink: DeepLink) =>
+      setDeepLink(current => (current === handledLink ? null : current)),
+    [],
+  );
 
   useEffect(() => {
     const handleUrl = (url: string | null) => {

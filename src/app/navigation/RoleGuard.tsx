@@ -25,7 +25,7 @@ export const RoleGuard = ({deepLink, clearDeepLink}: PendingDeepLink) => {
         CommonActions.navigate(route.name, route.params, {pop: true}),
       );
     }
-    clearDeepLink();
+    clearDeepLink(deepLink);
   }, [clearDeepLink, deepLink, navigation, role]);
 
   if (!query.data) {
