@@ -63,15 +63,17 @@ export const summarizeSemester = (
       `${name} ended on ${formatDate(endDate, 'd MMM')}`,
     );
   }
+  const isLastDay = remainingDayCount === 0;
   return {
     isInProgress: true,
-    elapsedFraction: elapsedDayCount / countDaysBetween(startDate, endDate),
+    // A one-day semester would divide 0 by 0.
+    elapsedFraction: isLastDay
+      ? 1
+      : elapsedDayCount / countDaysBetween(startDate, endDate),
     title: name,
     captions: [
       formatSemesterWeek(semester, today),
-      remainingDayCount === 0
-        ? 'Last day'
-        : `${formatCount(remainingDayCount, 'day')} left`,
+      isLastDay ? 'Last day' : `${formatCount(remainingDayCount, 'day')} left`,
     ],
   };
 };

@@ -35,6 +35,14 @@ describe('summarizeSemester', () => {
     });
   });
 
+  it('is complete on the only day of a one-day semester', () => {
+    const semester = {...SEMESTER, endDate: SEMESTER.startDate};
+
+    expect(
+      summarizeSemester(semester, semester.startDate).elapsedFraction,
+    ).toBe(1);
+  });
+
   it('is between semesters when there is no semester', () => {
     expect(summarizeSemester(null, '2027-04-01').title).toBe(
       'Between semesters',
