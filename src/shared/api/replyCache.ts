@@ -80,7 +80,9 @@ export const createReplyCache = (storage: AccountStorage): QueryClient => {
     defaultOptions: {
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: true,
+        // `true` skips a reply that is fresh by `Date.now()`, which can move back.
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
         retry: false,
         gcTime: Infinity,
       },

@@ -71,7 +71,9 @@ export const useCallableQuery = <Name extends CallableName>(
     queryFn: ({signal}) => fetchReply(session, name, request, signal),
     subscribed: useIsFocused(),
     refetchOnMount: ({state}) =>
-      state.isInvalidated || getReplyAgeMs(state.data) >= maxAgeMs,
+      state.isInvalidated || getReplyAgeMs(state.data) >= maxAgeMs
+        ? 'always'
+        : false,
     refetchInterval: ({state}) => {
       if (
         state.fetchStatus === 'fetching' ||

@@ -108,3 +108,43 @@ describe('as time passes', () => {
     await app.expectSection('Next class', 'Interaction Design', 'in 25 min');
   });
 });
+
+describe("after the phone's clock is set back a day", () => {
+  const DAY_MS = 86_400_000;
+
+  const openLoadedHome = async () => {
+    const app = await openStudentApp('home');
+    await app.expectText('No upcoming tickets');
+    await app.campus.addTicket(app.student, await app.campus.addEvent());
+    return app;
+  };
+
+  it('refetches when the app resumes', async () => {
+    const app = await openLoadedHome();
+
+    await app.setForeground(false);
+    await app.shiftWallClock(-DAY_MS);
+    await app.setForeground(true);
+
+    await app.expectText('Graduation Ceremony', 'Thursday 1 April');
+  });
+
+  it('refetches when the network returns', async () => {
+    const app = await openLoadedHome();
+
+    await app.setOnline(false);
+    await app.shiftWallClock(-DAY_MS);
+    await app.setOnline(true);
+
+    await app.expectText('Graduation Ceremony');
+  });
+
+  it('refetches when a screen gains focus', async () => {
+    const app = await openLoadedHome();
+
+    await app.shiftWallClock(-DAY_MS);
+    await app.tap('Tickets');
+
+    await app.expectText('Graduation Ceremony');
+  });
+});

@@ -40,6 +40,11 @@ export const createTestPage = async (options: PageOptions) => {
     page,
     /** Jumps both clocks ahead. Each timer that falls due fires once. */
     fastForward: (durationMs: number) => page.clock.fastForward(durationMs),
+    /** Moves `Date.now()`, as the system settings do, and not the monotonic clock. */
+    shiftWallClock: async (offsetMs: number) =>
+      page.clock.setSystemTime(
+        (await page.evaluate(() => Date.now())) + offsetMs,
+      ),
     /** Waits for a QR code on screen, and decodes it from a screenshot. */
     readQrCode: () =>
       waitFor(async () => decodeQrCode(await page.screenshot())),
