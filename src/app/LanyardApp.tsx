@@ -11,6 +11,7 @@ import {ThemeProvider} from '@/shared/design-system';
 import {ignoreError} from '@/shared/lib/ignoreError';
 import {createSessionManager, SessionManagerContext} from '@/shared/session';
 
+import {usePendingDeepLink} from './hooks/usePendingDeepLink';
 import {useQueryTriggers} from './hooks/useQueryTriggers';
 import {SessionRouter} from './navigation/SessionRouter';
 import {RecoveryScreen} from './screens/RecoveryScreen';
@@ -21,6 +22,8 @@ interface LanyardAppProps {
 
 export const LanyardApp = ({services}: LanyardAppProps) => {
   const [sessionManager] = useState(() => createSessionManager(services));
+  // Outside the error boundary, so that a recovery does not reopen the launch link.
+  const pendingDeepLink = usePendingDeepLink(services.linking);
 
   useQueryTriggers(services);
   useEffect(() => {
@@ -37,7 +40,7 @@ export const LanyardApp = ({services}: LanyardAppProps) => {
           <ThemeProvider brandColors={services.campus.brandColors}>
             <SessionManagerContext value={sessionManager}>
               <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                <SessionRouter />
+                <SessionRouter pendingDeepLink={pendingDeepLink} />
               </ErrorBoundary>
             </SessionManagerContext>
           </ThemeProvider>

@@ -1,13 +1,12 @@
 import {useCallback, useEffect, useState} from 'react';
 
-import {useServices} from '@/di';
+import type {LinkingService} from '@/di';
 import {ignoreError} from '@/shared/lib/ignoreError';
 
 import {parseDeepLink, type DeepLink} from '../navigation/parseDeepLink';
 
 /** Holds the latest deep link, across a sign-in, until `clearDeepLink` is called. */
-export const usePendingDeepLink = () => {
-  const {linking} = useServices();
+export const usePendingDeepLink = (linking: LinkingService) => {
   const [deepLink, setDeepLink] = useState<DeepLink | null>(null);
   // A newer link can arrive while `handledLink` is being opened.
   const clearDeepLink = useCallback(

@@ -6,12 +6,15 @@ import {SessionContext, useSessionManager} from '@/shared/session';
 import {NavigationRoot} from './NavigationRoot';
 import {PublicNavigator} from './PublicNavigator';
 import {RoleGuard} from './RoleGuard';
-import {usePendingDeepLink} from '../hooks/usePendingDeepLink';
+import type {PendingDeepLink} from '../hooks/usePendingDeepLink';
+
+interface SessionRouterProps {
+  pendingDeepLink: PendingDeepLink;
+}
 
 /** Protected screens exist only inside a session, so no guest can reach one. */
-export const SessionRouter = () => {
+export const SessionRouter = ({pendingDeepLink}: SessionRouterProps) => {
   const state = useObservable(useSessionManager());
-  const pendingDeepLink = usePendingDeepLink();
 
   switch (state.status) {
     case 'restoring':

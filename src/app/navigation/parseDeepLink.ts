@@ -38,5 +38,7 @@ export const parseDeepLink = (url: string): DeepLink | null => {
   if (path === 'tickets' && ticketId) {
     return {student: {name: 'TicketDetail', params: {ticketId}}};
   }
-  return LINKS_BY_PATH.get(path) ?? null;
+  const deepLink = LINKS_BY_PATH.get(path);
+  // A copy, so that opening the same link again is a state change.
+  return deepLink ? {...deepLink} : null;
 };

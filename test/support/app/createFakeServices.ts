@@ -51,8 +51,8 @@ export const createFakeServices = () => {
     isForeground: createSettableValue(true),
     linking: {
       openUrl: createAsyncMock(),
-      getInitialUrl: async () => null,
-      subscribeToUrls: () => () => {},
+      getInitialUrl: jest.fn(async () => null),
+      subscribeToUrls: jest.fn(() => () => {}),
     },
     hideSplashScreen: createAsyncMock(),
   };

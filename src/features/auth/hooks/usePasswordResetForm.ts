@@ -3,8 +3,8 @@ import {useForm} from 'react-hook-form';
 
 import {useServices} from '@/di';
 
+import {useAuthSubmission} from './useAuthSubmission';
 import {passwordResetSchema} from '../model/forms';
-import {getAuthErrorMessage} from '../model/getAuthErrorMessage';
 
 export const usePasswordResetForm = (initialEmail: string) => {
   const {auth} = useServices();
@@ -13,13 +13,9 @@ export const usePasswordResetForm = (initialEmail: string) => {
     defaultValues: {email: initialEmail},
   });
 
-  const submitForm = form.handleSubmit(({email}) =>
-    auth
-      .sendPasswordReset(email)
-      .catch(error =>
-        form.setError('root', {message: getAuthErrorMessage(error)}),
-      ),
+  const {submitForm, errorMessage} = useAuthSubmission(form, ({email}) =>
+    auth.sendPasswordReset(email),
   );
 
-  return {form, submitForm, errorMessage: form.formState.errors.root?.message};
+  return {form, submitForm, errorMessage};
 };

@@ -4,8 +4,8 @@ import {useForm} from 'react-hook-form';
 import {useObservable} from '@/shared/hooks';
 import {useSessionManager} from '@/shared/session';
 
+import {useAuthSubmission} from './useAuthSubmission';
 import {signInSchema} from '../model/forms';
-import {getAuthErrorMessage} from '../model/getAuthErrorMessage';
 
 export const useSignInForm = () => {
   const sessionManager = useSessionManager();
@@ -15,20 +15,13 @@ export const useSignInForm = () => {
     defaultValues: {email: '', password: ''},
   });
 
-  const submitForm = form.handleSubmit(({email, password}) =>
-    sessionManager
-      .signIn(email, password)
-      .catch(error =>
-        form.setError('root', {message: getAuthErrorMessage(error)}),
-      ),
+  const {submitForm, errorMessage} = useAuthSubmission(
+    form,
+    ({email, password}) => sessionManager.signIn(email, password),
   );
 
   const signOutReason =
     sessionState.status === 'signedOut' ? sessionState.reason : undefined;
 
-  return {
-    form,
-    submitForm,
-    errorMessage: form.formState.errors.root?.message ?? signOutReason,
-  };
+  return {form, submitForm, errorMessage: errorMessage ?? signOutReason};
 };
