@@ -78,6 +78,18 @@ test('a blank number costs no lookup', async () => {
   expect(phone.listCalls('lookUpPerson')).toEqual([]);
 });
 
+test('an offline lookup fails and is not queued', async () => {
+  const {phone} = await openManualEntry();
+  await phone.setOnline(false);
+
+  await phone.lookUpPerson('20301234');
+  await phone.expectText("Can't reach the server, try again");
+  await phone.setOnline(true);
+  await phone.fastForward(10_000);
+
+  expect(phone.listCalls('lookUpPerson')).toEqual([]);
+});
+
 test('a lookup past the daily limit is refused with the reason', async () => {
   const {campus, officer, phone} = await openManualEntry();
   await campus.store.manualChecks

@@ -13,6 +13,24 @@ test('raises the brightness while the code is shown', async () => {
   });
 });
 
+test("keeps the brightness raised from a ticket's code to a guest's and back", async () => {
+  const {addPass, openDetail} = await createScenario();
+  await addPass('Gran');
+  const phone = await openDetail();
+  const expectRaisedBrightness = async caption => {
+    await phone.expectText(caption, /^New code/);
+    expect(await phone.getDeviceState()).toMatchObject({
+      isBrightnessRaised: true,
+    });
+  };
+
+  await phone.tap('Show code for Gran');
+  await expectRaisedBrightness('Admit one guest');
+
+  await phone.tap('Back');
+  await expectRaisedBrightness('Admit one');
+});
+
 test("shows the ticket's check-in without a refresh", async () => {
   const {campus, ticket, openDetail} = await createScenario();
   const {scan} = await addCheckpoint(campus);
