@@ -42,6 +42,20 @@ test("shows the ticket's check-in without a refresh", async () => {
   await phone.expectText('Used', /^Checked in · Today, 10:0\d$/);
 });
 
+test('polls the open ticket and not the whole list', async () => {
+  const {campus, ticket, openDetail} = await createScenario();
+  const {scan} = await addCheckpoint(campus);
+  const phone = await openDetail();
+
+  await scan('ticket', ticket);
+  await phone.fastForward(5_000);
+  await phone.expectText('Used');
+
+  expect(phone.listCalls('getTickets').at(-1).data).toEqual({
+    ticketId: ticket.id,
+  });
+});
+
 test('does not poll before the doors open', async () => {
   const {openDetail} = await createScenario({
     doorsOpenAt: '2030-05-14T11:00:00.000Z',

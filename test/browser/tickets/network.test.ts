@@ -19,6 +19,17 @@ describe('offline', () => {
     await phone.expectText('Upcoming', 'Graduation Ceremony', LAST_UPDATED);
   });
 
+  test('a ticket that was never opened shows from the cached list', async () => {
+    const {openLink} = await createScenario();
+    const phone = await openLink('lanyard://tickets');
+    await phone.expectText('Upcoming');
+    await phone.setOnline(false);
+
+    await phone.tap(/Graduation Ceremony/);
+
+    await phone.expectText('Guest passes', LAST_UPDATED);
+  });
+
   test('a cached ticket moves to Past and expires when its event ends', async () => {
     const {openLink} = await createScenario({
       endsAt: '2030-05-14T10:10:00.000Z',

@@ -5,11 +5,13 @@ import {useAppNavigation} from '@/shared/navigation';
 
 import {TicketStub} from './TicketStub';
 import {useTicketGroups} from '../hooks/useTicketGroups';
+import {useTicketsQuery} from '../hooks/useTicketsQuery';
 
 export const NextTicketCard = () => {
   const navigation = useAppNavigation();
   const today = useToday();
-  const {query, upcoming} = useTicketGroups();
+  const query = useTicketsQuery();
+  const {upcoming} = useTicketGroups(query.data?.tickets);
   const nextTicket = upcoming.find(ticket => ticket.status !== 'cancelled');
 
   const emptyState = query.data ? (

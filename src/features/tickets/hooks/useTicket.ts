@@ -5,10 +5,23 @@ import {isCheckInPossible} from '../model/admission';
 
 const CHECK_IN_POLL_INTERVAL_MS = 5_000;
 
+/** Fetches one ticket. The list's reply is used for as long as it is the newer one. */
+const useTicketQuery = (ticketId: string) => {
+  const query = useCallableQuery('getTickets', {ticketId});
+  const {
+    data,
+    receivedAtMs = 0,
+    isRestored,
+  } = useCallableQuery('getTickets', {}, {maxAgeMs: Infinity});
+  const isListNewer = receivedAtMs > (query.receivedAtMs ?? 0);
+  return isListNewer ? {...query, data, receivedAtMs, isRestored} : query;
+};
+
 /** Returns one ticket, and polls for as long as a check-in could change it. */
 export const useTicket = (ticketId: string) => {
   const {user} = useProfile();
-  const {query, upcoming, past} = useTicketGroups();
+  const query = useTicketQuery(ticketId);
+  const {upcoming, past} = useTicketGroups(query.data?.tickets);
   const ticket = [...upcoming, ...past].find(({id}) => id === ticketId);
 
   const isPolling = useClockValue(
@@ -17,7 +30,7 @@ export const useTicket = (ticketId: string) => {
   // A second observer of `query`, because the interval depends on its data.
   useCallableQuery(
     'getTickets',
-    {},
+    {ticketId},
     {pollIntervalMs: isPolling ? CHECK_IN_POLL_INTERVAL_MS : undefined},
   );
 

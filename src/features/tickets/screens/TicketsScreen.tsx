@@ -6,13 +6,15 @@ import {useToday} from '@/shared/hooks';
 
 import {TicketStub} from '../components/TicketStub';
 import {useTicketGroups} from '../hooks/useTicketGroups';
+import {useTicketsQuery} from '../hooks/useTicketsQuery';
 
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 5;
 
 export const TicketsScreen = () => {
   const today = useToday();
-  const {query, upcoming, past} = useTicketGroups();
+  const query = useTicketsQuery();
+  const {upcoming, past} = useTicketGroups(query.data?.tickets);
   const sections = [
     {key: 'upcoming', title: 'Upcoming', data: upcoming},
     {key: 'past', title: 'Past', data: past},
