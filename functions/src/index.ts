@@ -37,7 +37,8 @@ const loadPassPageAssets = async () => ({
   styles: await readFile(path.join(__dirname, 'passPage.css'), 'utf8'),
 });
 
-setGlobalOptions({region, secrets: [signingSecret]});
+// An instance at full load peaks near the default limit of 256 MiB.
+setGlobalOptions({region, memory: '512MiB', secrets: [signingSecret]});
 
 // Firebase deploys each export as a function of that name.
 export const {
