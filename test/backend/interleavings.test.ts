@@ -89,7 +89,7 @@ const expectOneGrantPerCheckIn = ({tickets, passes, scans}) => {
 };
 
 const expectExactCounts = ({scans, scanCounts}) => {
-  for (const {id, valid, invalid} of scanCounts) {
+  for (const {id, valid = 0, invalid = 0} of scanCounts) {
     const ownScans = scans.filter(scan => id.startsWith(scan.staffId));
     expect(ownScans).toHaveLength(valid + invalid);
     expect(ownScans.filter(scan => scan.result === 'granted')).toHaveLength(

@@ -50,10 +50,7 @@ export const createScanBatch = (
   batch.create(store.scans.doc(scanId), scan);
   batch.set(
     store.scanCounts.doc(deriveOfficerDayId(staffId, date)),
-    {
-      valid: FieldValue.increment(isGranted ? 1 : 0),
-      invalid: FieldValue.increment(isGranted ? 0 : 1),
-    },
+    {[isGranted ? 'valid' : 'invalid']: FieldValue.increment(1)},
     {merge: true},
   );
   if (isGranted && subject) {

@@ -16,7 +16,7 @@ export const getScanStats: Handler<'getScanStats'> = async context => {
   });
   requireStaff(caller);
 
-  const {valid, invalid} = counts ?? {valid: 0, invalid: 0};
+  const {valid = 0, invalid = 0} = counts ?? {};
   const recent = await readQuery(
     queryTodaysScans(context).limit(LIMITS.scanPageSize),
   );

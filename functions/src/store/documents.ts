@@ -106,9 +106,10 @@ export interface ScanDocument extends Omit<ScanEvent, 'id'> {
   previousScan: Verdict['previousScan'];
 }
 
+/** A count is missing until its first increment. */
 export interface ScanCountsDocument {
-  valid: number;
-  invalid: number;
+  valid?: number;
+  invalid?: number;
 }
 
 export interface ManualChecksDocument {
