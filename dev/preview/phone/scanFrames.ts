@@ -41,6 +41,8 @@ export const scanFrames = async ({
       drawFrame(context, frame);
       const text = frame ? decodeQrCode(context) : undefined;
       if (text !== undefined) {
+        // A phone decodes natively, so the benchmarks time a scan from here.
+        window.dispatchEvent(new Event('qrdecode'));
         onDecode(text);
       }
       await new Promise(resolve =>
