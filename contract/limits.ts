@@ -1,6 +1,8 @@
 export const LIMITS = {
   tokenLifetimeSeconds: 60,
   tokenRefreshSeconds: 30,
+  /** How long the app waits for a reply. */
+  replyTimeoutSeconds: 8,
   maxScannedTextLength: 8192,
   /** How long a repeated `requestId` can return a grant. */
   scanReplaySeconds: 5 * 60,

@@ -1,6 +1,8 @@
 import {campusConfig} from '@campus';
 import type {CampusConfig} from '@contract';
 
+import {PROJECT_ID} from '../emulators/settings';
+
 export const demoCampusConfig: CampusConfig = {
   ...campusConfig,
   name: 'Alderbrook University',
@@ -11,7 +13,7 @@ export const demoCampusConfig: CampusConfig = {
   },
   firebase: {
     apiKey: 'demo-api-key',
-    projectId: 'demo-lanyard',
+    projectId: PROJECT_ID,
     region: campusConfig.firebase.region,
   },
 };

@@ -1,3 +1,4 @@
+export * from './createListeners';
 export * from './errors';
 export type * from './services';
 export * from './ServicesContext';

@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import {AppState} from 'react-native';
 
-import type {Observable} from '@/di';
+import {createListeners, type Observable} from '@/di';
 
 /** Follows the connection for the life of the app. Unknown counts as online. */
 export const observeIsOnline = (): Observable<boolean> => {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   let isOnline = true;
 
   // The default reachability check polls a Google host, for guests too.
@@ -15,7 +15,7 @@ export const observeIsOnline = (): Observable<boolean> => {
     const wasOnline = isOnline;
     isOnline = isConnected !== false;
     if (isOnline !== wasOnline) {
-      listeners.forEach(listener => listener());
+      listeners.notifyAll();
     }
   });
 
@@ -26,11 +26,5 @@ export const observeIsOnline = (): Observable<boolean> => {
     }
   });
 
-  return {
-    getValue: () => isOnline,
-    subscribe: onChange => {
-      listeners.add(onChange);
-      return () => listeners.delete(onChange);
-    },
-  };
+  return {getValue: () => isOnline, subscribe: listeners.subscribe};
 };

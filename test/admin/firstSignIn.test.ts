@@ -16,6 +16,7 @@ import {createImportedCampus} from './support/importedCampus';
 import {createPerson} from './support/rows';
 import {SAMPLE_DIRECTORY} from './support/runAdmin';
 import {PROJECT_ID} from '../../dev/emulators/settings';
+import {findPasswordResetCode} from '../support/backend/emulatorApi';
 import {generateId} from '../support/backend/saveDocument';
 
 const AUTH_URL = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`;
@@ -28,21 +29,16 @@ beforeAll(async () => {
 
 afterAll(() => campus.close());
 
-/** Returns the code in the link of the mail that the emulator would have sent. */
-const readResetCode = async email => {
-  const response = await fetch(
-    `${AUTH_URL}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
-  );
-  const {oobCodes} = await response.json();
-  return oobCodes.find(mail => mail.email === email).oobCode;
-};
-
 const setPasswordByMail = async (email, password) => {
   const app = initializeApp({apiKey: 'emulator', projectId: PROJECT_ID});
   const auth = getAuth(app);
   connectAuthEmulator(auth, AUTH_URL, {disableWarnings: true});
   await sendPasswordResetEmail(auth, email);
-  await confirmPasswordReset(auth, await readResetCode(email), password);
+  await confirmPasswordReset(
+    auth,
+    await findPasswordResetCode(email),
+    password,
+  );
   await deleteApp(app);
 };
 

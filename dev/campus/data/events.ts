@@ -1,4 +1,6 @@
-import {addDays, addHours, format, parseISO, startOfHour} from 'date-fns';
+import {addHours, startOfHour} from 'date-fns';
+
+import {shiftDate} from '@/shared/time/dates';
 
 import {OTHER_STUDENTS, PEOPLE} from './people';
 
@@ -11,8 +13,6 @@ export const EVENT_IDS = {
 
 /** `today` is the campus date of `nowMs`. */
 const createEvents = (today: string, nowMs: number) => {
-  const formatDay = (dayOffset: number) =>
-    format(addDays(parseISO(today), dayOffset), 'yyyy-MM-dd');
   const formatHour = (hourOffset: number) =>
     addHours(startOfHour(nowMs), hourOffset).toISOString();
   return [
@@ -20,10 +20,10 @@ const createEvents = (today: string, nowMs: number) => {
       id: EVENT_IDS.ahead,
       title: 'Commencement Ceremony',
       venue: 'Alderbrook Stadium',
-      startsAt: `${formatDay(49)} 10:00`,
-      endsAt: `${formatDay(49)} 13:00`,
+      startsAt: `${shiftDate(today, 49)} 10:00`,
+      endsAt: `${shiftDate(today, 49)} 13:00`,
       maxGuestsPerTicket: 2,
-      doorsOpenAt: `${formatDay(49)} 08:30`,
+      doorsOpenAt: `${shiftDate(today, 49)} 08:30`,
       gateIds: 'gate-1 gate-2',
     },
     {
@@ -38,16 +38,16 @@ const createEvents = (today: string, nowMs: number) => {
       id: EVENT_IDS.soon,
       title: 'Engineering Careers Fair',
       venue: 'Hopper Atrium',
-      startsAt: `${formatDay(5)} 11:00`,
-      endsAt: `${formatDay(5)} 16:00`,
+      startsAt: `${shiftDate(today, 5)} 11:00`,
+      endsAt: `${shiftDate(today, 5)} 16:00`,
       maxGuestsPerTicket: 0,
     },
     {
       id: EVENT_IDS.ended,
       title: 'University Orchestra in Concert',
       venue: 'Recital Hall',
-      startsAt: `${formatDay(-12)} 19:30`,
-      endsAt: `${formatDay(-12)} 21:30`,
+      startsAt: `${shiftDate(today, -12)} 19:30`,
+      endsAt: `${shiftDate(today, -12)} 21:30`,
       maxGuestsPerTicket: 1,
     },
   ];

@@ -1,6 +1,11 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
-import type {CameraAccess, HapticsService, ShareService} from '@/di';
+import {
+  createListeners,
+  type CameraAccess,
+  type HapticsService,
+  type ShareService,
+} from '@/di';
 
 import type {LaunchOptions} from '../launchOptions';
 
@@ -40,23 +45,9 @@ declare global {
 /** Dispatched on a phone's `<iframe>` once its `window.device` is set. */
 export const DEVICE_READY_EVENT = 'deviceready';
 
-const createEmitter = <Arguments extends unknown[]>() => {
-  const listeners = new Set<(...values: Arguments) => void>();
-  return {
-    emit: (...values: Arguments) =>
-      listeners.forEach(listener => listener(...values)),
-    subscribe: (listener: (...values: Arguments) => void) => {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
-  };
-};
-
 export const createDevice = (options: LaunchOptions) => {
-  const changes = createEmitter<[]>();
-  const deepLinks = createEmitter<[url: string]>();
+  const stateListeners = createListeners();
+  const deepLinkListeners = createListeners<[url: string]>();
   let state: DeviceState = {
     isOnline: options.isOnline,
     isForeground: true,
@@ -77,10 +68,10 @@ export const createDevice = (options: LaunchOptions) => {
     getState: () => state,
     setState: (changedState: Partial<DeviceState>) => {
       state = {...state, ...changedState};
-      changes.emit();
+      stateListeners.notifyAll();
     },
-    subscribe: changes.subscribe,
-    openDeepLink: deepLinks.emit,
-    subscribeToDeepLinks: deepLinks.subscribe,
+    subscribe: stateListeners.subscribe,
+    openDeepLink: deepLinkListeners.notifyAll,
+    subscribeToDeepLinks: deepLinkListeners.subscribe,
   };
 };

@@ -4,12 +4,12 @@ import {httpsCallable} from 'firebase/functions';
 import * as z from 'zod';
 
 import {type FunctionsService, RefusalError} from '@/di';
-import {REFUSALS} from '@contract';
+import {LIMITS, REFUSALS} from '@contract';
 
 import type {FirebaseConnection} from './connectFirebase';
 
-/** Below the app's 8 s timeout, so that an abandoned request is never sent. */
-const SEND_DEADLINE_MS = 7000;
+/** Below the reply timeout, so that an abandoned request is never sent. */
+const SEND_DEADLINE_MS = (LIMITS.replyTimeoutSeconds - 1) * 1000;
 
 const REVOKED_SESSION_CODES = [
   'auth/invalid-refresh-token',

@@ -1,6 +1,7 @@
 import {RefusalError, type Services} from '@/di';
 import {
   CALLABLES,
+  LIMITS,
   type CallableName,
   type ReplyOf,
   type RequestOf,
@@ -9,7 +10,7 @@ import {
 import {ConnectionError} from './errors';
 import {createRequestIdRegistry} from './requestIds';
 
-const TIMEOUT_MS = 8_000;
+const TIMEOUT_MS = LIMITS.replyTimeoutSeconds * 1000;
 
 interface ApiClientOptions extends Pick<Services, 'functions' | 'isOnline'> {
   getNowMs: () => number;

@@ -1,8 +1,7 @@
-import type {Services} from '@/di';
+import {createListeners, type Services} from '@/di';
 
 import {clearAllAccounts} from './accountStorage';
 import {openSession, type Session} from './openSession';
-import {createListeners} from '../lib/createListeners';
 import {ignoreError} from '../lib/ignoreError';
 
 /** Lets a launch open the cache without waiting for Firebase Auth. */

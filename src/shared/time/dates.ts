@@ -12,6 +12,10 @@ export const formatDate = (date: string, pattern = 'EEE d MMM'): string =>
 export const shiftDate = (date: string, dayCount: number): string =>
   format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 
+/** Returns `dayCount` consecutive dates. */
+export const listDates = (firstDate: string, dayCount: number): string[] =>
+  Array.from({length: dayCount}, (_, index) => shiftDate(firstDate, index));
+
 export const countDaysBetween = (startDate: string, endDate: string): number =>
   differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 

@@ -1,4 +1,3 @@
 export * from './campusCalendar';
 export * from './dates';
-export * from './listDates';
 export * from './serverClock';

@@ -1,6 +1,5 @@
-import type {Clock} from '@/di';
+import {createListeners, type Clock} from '@/di';
 
-import {createListeners} from '../lib/createListeners';
 import type {AccountStorage} from '../session/accountStorage';
 
 const OFFSET_KEY = 'clockOffsetMs';

@@ -14,6 +14,10 @@ import {
   type ImportFiles,
 } from '../../../dev/campus/importFiles';
 import {initializeEmulatorApp} from '../../support/backend/dependencies';
+import {
+  deleteAllAccounts,
+  deleteAllDocuments,
+} from '../../support/backend/emulatorApi';
 import {generateId} from '../../support/backend/saveDocument';
 
 /** Imports `tables` as CSV files, together with any raw `files`. */
@@ -24,19 +28,6 @@ export const importTables = (
 ) =>
   runWithDirectory({...formatTables(tables), ...files}, directory =>
     importDirectory(context, directory),
-  );
-
-const deleteProjectData = (projectId: string) =>
-  Promise.all(
-    [
-      [process.env.FIRESTORE_EMULATOR_HOST, 'databases/(default)/documents'],
-      [process.env.FIREBASE_AUTH_EMULATOR_HOST, 'accounts'],
-    ].map(([host, resource]) =>
-      fetch(`http://${host}/emulator/v1/projects/${projectId}/${resource}`, {
-        method: 'DELETE',
-        headers: {Authorization: 'Bearer owner'},
-      }),
-    ),
   );
 
 /** An empty project with its own accounts, which no client can sign in to. */
@@ -71,7 +62,10 @@ export const createAdminProject = () => {
       ]);
     },
     close: async () => {
-      await deleteProjectData(projectId);
+      await Promise.all([
+        deleteAllDocuments(projectId),
+        deleteAllAccounts(projectId),
+      ]);
       await store.database.terminate();
       await deleteApp(app);
     },

@@ -1,11 +1,10 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import path from 'node:path';
 import {text} from 'node:stream/consumers';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
+import {resolveProjectPath} from '../../../dev/paths';
 
-export const SAMPLE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/sample-import');
+export const SAMPLE_DIRECTORY = resolveProjectPath('dev/sample-import');
 
 /** Starts the command line as one process, so that a signal reaches it. */
 export const spawnAdmin = (commandArguments: string[], environment = {}) =>
@@ -13,7 +12,7 @@ export const spawnAdmin = (commandArguments: string[], environment = {}) =>
     process.execPath,
     ['--import=tsx', 'admin/main.ts', ...commandArguments],
     {
-      cwd: ROOT_DIRECTORY,
+      cwd: resolveProjectPath(),
       env: {...process.env, ...environment},
     },
   );

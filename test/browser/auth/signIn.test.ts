@@ -1,6 +1,7 @@
 import {REFUSALS} from '@contract';
 
 import {createTestCampus} from '../../support/backend';
+import {findPasswordResetCode} from '../../support/backend/emulatorApi';
 import {openPhone} from '../../support/browser';
 
 let campus;
@@ -17,14 +18,6 @@ const requestPasswordReset = async email => {
   await phone.fill('University email', email);
   await phone.tap('Set or reset password');
   await phone.tap('Send link');
-};
-
-const listResetMailRecipients = async () => {
-  const response = await fetch(
-    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/demo-lanyard/oobCodes`,
-  );
-  const {oobCodes} = await response.json();
-  return oobCodes.map(oobCode => oobCode.email);
 };
 
 beforeAll(async () => {
@@ -85,7 +78,7 @@ test('a failed getProfile can be retried', async () => {
 test('a password reset sends a mail to an existing account', async () => {
   await requestPasswordReset(student.email);
   await phone.expectText('Check your inbox');
-  expect(await listResetMailRecipients()).toContain(student.email);
+  expect(await findPasswordResetCode(student.email)).toBeDefined();
 });
 
 test('a password reset answers the same for an unknown account', async () => {

@@ -1,3 +1,5 @@
+import {buildProfile} from '../../support/app/buildProfile';
+
 export const ACCOUNT = {
   id: 'account-1',
   email: 'student@campus.example',
@@ -25,35 +27,10 @@ export const createTokenResponse = () =>
     expires_in: '3600',
   });
 
-const createProfileResponse = () => {
-  const now = new Date().toISOString();
-  return Response.json({
-    result: {
-      user: {
-        id: ACCOUNT.id,
-        role: 'student',
-        email: ACCOUNT.email,
-        fullName: 'Ada Student',
-        photoUrl: '',
-        cardCode: 'C-1',
-        isCardActive: true,
-        studentNumber: '1',
-        staffNumber: null,
-        school: null,
-        program: null,
-        degree: null,
-      },
-      semester: null,
-      courses: [],
-      classSessions: [],
-      records: [],
-      quickLinks: [],
-      gates: [],
-      serverTime: now,
-      utcOffsets: [{startsAt: now, offsetMinutes: 60}],
-    },
+const createProfileResponse = () =>
+  Response.json({
+    result: buildProfile({user: {id: ACCOUNT.id, email: ACCOUNT.email}}),
   });
-};
 
 /** Answers the real SDKs' requests. Each endpoint is a mock that a test can override. */
 export const mockFirebaseServer = () => {

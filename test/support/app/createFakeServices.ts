@@ -1,4 +1,4 @@
-import {createListeners} from '@/shared/lib/createListeners';
+import {createListeners} from '@/di';
 import {campusConfig} from '@campus';
 
 const createSettableValue = initialValue => {

@@ -7,8 +7,10 @@ import type {HttpsFunction, Request} from 'firebase-functions/https';
 
 import {campusConfig} from '@campus';
 
+import {HOST, PROJECT_ID} from '../../../dev/emulators/settings';
+
 /** The path prefix under which the Functions emulator serves functions. */
-export const FUNCTIONS_PATH = `/demo-lanyard/${campusConfig.firebase.region}`;
+export const FUNCTIONS_PATH = `/${PROJECT_ID}/${campusConfig.firebase.region}`;
 
 /** Serves `functions` from this process, on a free loopback port. */
 export const serveFunctions = async (
@@ -23,12 +25,12 @@ export const serveFunctions = async (
   const server = getTestServer('router');
   // On a loaded machine the default of 5 s races with a client reusing the connection.
   server.keepAliveTimeout = 0;
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, HOST), 'listening');
 
   const {port} = server.address() as AddressInfo;
   return {
     port,
-    url: `http://127.0.0.1:${port}${FUNCTIONS_PATH}`,
+    url: `http://${HOST}:${port}${FUNCTIONS_PATH}`,
     close: async () => {
       server.close().closeAllConnections();
       await once(server, 'close');

@@ -14,23 +14,16 @@ import {createCall, fetchIdToken} from './client';
 import {createClock, type Instant} from './clock';
 import {createDependencies, initializeEmulatorApp} from './dependencies';
 import {createDocumentBuilders} from './documentBuilders';
+import {deleteAllDocuments} from './emulatorApi';
 import {createPeopleBuilders} from './peopleBuilders';
 import {generateId} from './saveDocument';
 import {serveFunctions} from './serveFunctions';
-
-/** The Auth emulator sends every client sign-in to its default project. */
-const AUTH_PROJECT_ID = 'demo-lanyard';
+import {PROJECT_ID} from '../../../dev/emulators/settings';
 
 interface TestCampusOptions {
   timeZone?: string;
   now?: Instant;
 }
-
-const deleteAllDocuments = (projectId: string) =>
-  fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    {method: 'DELETE'},
-  );
 
 /** Serves the real functions from this process, on an empty Firestore project. */
 export const createTestCampus = async ({
@@ -39,7 +32,8 @@ export const createTestCampus = async ({
 }: TestCampusOptions = {}) => {
   const projectId = `demo-${generateId()}`;
   const firestoreApp = initializeEmulatorApp(projectId, projectId);
-  const authApp = initializeEmulatorApp(AUTH_PROJECT_ID, `${projectId}-auth`);
+  // The Auth emulator sends every client sign-in to its default project.
+  const authApp = initializeEmulatorApp(PROJECT_ID, `${projectId}-auth`);
   const store = createStore(getFirestore(firestoreApp));
   const auth = getAuth(authApp);
   const clock = createClock(now);

@@ -3,33 +3,16 @@ import {View} from 'react-native';
 
 import {LanyardApp} from '@/app';
 
+import {buildProfile} from '../../../../../test/support/app/buildProfile';
 import {createFakeServices} from '../../../../../test/support/app/createFakeServices';
 import {SCANNED_AT, UTC_OFFSETS} from '../../model/__tests__/builders';
 
-const PROFILE = {
-  user: {
-    id: 'officer',
-    role: 'staff',
-    email: 'officer@example.edu',
-    fullName: 'Daniel Reyes',
-    photoUrl: '',
-    cardCode: 'C-1',
-    isCardActive: true,
-    studentNumber: null,
-    staffNumber: '4107',
-    school: null,
-    program: null,
-    degree: null,
-  },
-  semester: null,
-  courses: [],
-  classSessions: [],
-  records: [],
-  quickLinks: [],
+const PROFILE = buildProfile({
+  user: {id: 'officer', role: 'staff', fullName: 'Daniel Reyes'},
   gates: [{id: 'gate-1', name: 'Gate 1', active: true}],
   serverTime: SCANNED_AT,
   utcOffsets: UTC_OFFSETS,
-};
+});
 
 /** Opens the scanner as an officer at Gate 1. `verifyScan` answers each scan. */
 export const renderScanner = async verifyScan => {

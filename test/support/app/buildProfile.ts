@@ -1,0 +1,27 @@
+/** A `getProfile` reply with no academic data. `user` overrides single fields. */
+export const buildProfile = ({user = {}, ...overrides} = {}) => ({
+  user: {
+    id: 'student',
+    role: 'student',
+    email: 'student@example.edu',
+    fullName: 'Ada Student',
+    photoUrl: '',
+    cardCode: 'C-1',
+    isCardActive: true,
+    studentNumber: null,
+    staffNumber: null,
+    school: null,
+    program: null,
+    degree: null,
+    ...user,
+  },
+  semester: null,
+  courses: [],
+  classSessions: [],
+  records: [],
+  quickLinks: [],
+  gates: [],
+  serverTime: new Date().toISOString(),
+  utcOffsets: [{startsAt: '2020-01-01T00:00:00Z', offsetMinutes: 60}],
+  ...overrides,
+});
