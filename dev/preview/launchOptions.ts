@@ -1,6 +1,5 @@
 import {z} from 'zod';
 
-import {demoCampusConfig} from '../campus/config';
 import {DEV_PORTS} from '../emulators/settings';
 
 const launchOptionsSchema = z.object({
@@ -8,7 +7,6 @@ const launchOptionsSchema = z.object({
   phoneId: z.string().default('single'),
   authPort: z.coerce.number().default(DEV_PORTS.auth),
   functionsPort: z.coerce.number().default(DEV_PORTS.functions),
-  campusTimeZone: z.string().default(demoCampusConfig.timeZone),
   /** The deep link that launches the app. */
   initialUrl: z.string().optional(),
   textScale: z.coerce.number().default(1),

@@ -98,7 +98,7 @@ export const createPreviewServices = (
 
   return {
     ...createFirebaseServices(connect),
-    campus: {...demoCampusConfig, timeZone: options.campusTimeZone},
+    campus: demoCampusConfig,
     storage: device.storage,
     clock: {
       getWallTimeMs: () => Date.now() + getState().clockSkewMs,

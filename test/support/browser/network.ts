@@ -66,19 +66,7 @@ export const observeNetwork = (page: Page, functionsPort?: number) => {
       return {waitUntilHeld, release};
     },
 
-    /** The phone stays online, but no request arrives until `restore`. */
-    hangNetwork: async () => {
-      let isHanging = true;
-      await page.route(isBackendUrl, async route => {
-        if (!isHanging) {
-          await route.fallback();
-        }
-      });
-      return {
-        restore: () => {
-          isHanging = false;
-        },
-      };
-    },
+    /** The phone stays online, but no later request reaches the server. */
+    hangNetwork: () => page.route(isBackendUrl, () => {}),
   };
 };

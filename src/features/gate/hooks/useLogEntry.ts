@@ -3,7 +3,7 @@ import {useCallableMutation} from '@/shared/hooks';
 
 import {useGateContext} from './useGateContext';
 import {useUpdateOlderScan} from './useOlderScans';
-import type {Entry} from '../model/logFailures';
+import type {UnloggedEntry} from '../model/logFailures';
 
 /** A failure is also recorded in `GateContext`, because the caller may have unmounted. */
 export const useLogEntry = () => {
@@ -14,7 +14,7 @@ export const useLogEntry = () => {
     ['getScanStats', 'listScans'],
   );
 
-  const logEntry = async (entry: Entry) => {
+  const logEntry = async (entry: UnloggedEntry) => {
     const {scanId} = entry;
     try {
       await mutateAsync({scanId});

@@ -7,7 +7,7 @@ import {useRepeatHint} from './useRepeatHint';
 import {useSelectedGate} from './useSelectedGate';
 import {useVerification} from './useVerification';
 import {createDecodeFilter} from '../model/decodeFilter';
-import {truncateScannedText} from '../model/scanRules';
+import {truncateScannedText} from '../model/truncateScannedText';
 
 export const useScanner = () => {
   const {clock} = useServices();

@@ -10,7 +10,7 @@ import {
 import {useSession} from '@/shared/session';
 import type {ReplyOf, RequestOf} from '@contract';
 
-import {getReplyDate, type DailyCallableName} from '../model/scanPages';
+import {getReplyDate, type DailyCallableName} from '../model/dailyReplies';
 
 /** The app's estimate of midnight can be a few seconds ahead of the server's. */
 const REFETCH_INTERVAL_MS = 5_000;

@@ -1,9 +1,9 @@
-export interface Entry {
+export interface UnloggedEntry {
   scanId: string;
   entrantName: string;
 }
 
-export interface LogFailure extends Entry {
+export interface LogFailure extends UnloggedEntry {
   errorMessage: string;
 }
 

@@ -1,4 +1,4 @@
-import {isInUndoWindow, LIMITS, type ScanEvent} from '@contract';
+import {isInUndoWindow, type ScanEvent} from '@contract';
 
 const isActiveGrant = (scan: ScanEvent) =>
   scan.result === 'granted' && scan.undoneAt === null;
@@ -8,7 +8,3 @@ export const canLogEntry = (scan: ScanEvent): boolean =>
 
 export const canUndoScan = (scan: ScanEvent, nowMs: number): boolean =>
   isActiveGrant(scan) && isInUndoWindow(scan, nowMs);
-
-/** The server refuses longer text, but gives its first part a verdict. */
-export const truncateScannedText = (text: string): string =>
-  text.slice(0, LIMITS.maxScannedTextLength);

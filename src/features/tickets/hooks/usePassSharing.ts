@@ -9,11 +9,8 @@ import {
 } from '@/shared/hooks';
 import type {GuestPass, Ticket} from '@contract';
 
-import {
-  formatInvitation,
-  getNewPassRefusal,
-  getShareAgainRefusal,
-} from '../model/sharing';
+import {formatInvitation} from '../model/formatInvitation';
+import {getNewPassRefusal, getShareAgainRefusal} from '../model/sharing';
 
 export const usePassSharing = (ticket: Ticket) => {
   const {share} = useServices();

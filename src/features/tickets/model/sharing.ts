@@ -1,10 +1,4 @@
-import {formatDate, type CampusCalendar} from '@/shared/time';
-import {
-  getShareRefusal,
-  REFUSALS,
-  type CampusEvent,
-  type Ticket,
-} from '@contract';
+import {getShareRefusal, REFUSALS, type Ticket} from '@contract';
 
 interface ShareConditions {
   isCardActive: boolean;
@@ -32,17 +26,3 @@ export const getShareAgainRefusal = (
   conditions: ShareConditions,
 ): string | null =>
   getNewPassRefusal({...ticket, activePassCount: 0}, conditions);
-
-/** The date is absolute, because the guest may read the message on a later day. */
-export const formatInvitation = (
-  {title, venue, startsAt}: CampusEvent,
-  calendar: CampusCalendar,
-): string => {
-  const date = formatDate(calendar.getDate(startsAt), 'EEEE d MMMM yyyy');
-  return [
-    `Your guest pass for ${title}`,
-    `${date}, ${calendar.getTime(startsAt)}`,
-    venue,
-    'Open this link at the entrance and show its code. It admits one person, and you need no app.',
-  ].join('\n');
-};

@@ -1,12 +1,7 @@
-import {createCampusCalendar} from '@/shared/time';
 import {REFUSALS} from '@contract';
 
 import {buildEvent, buildTicket} from './builders';
-import {
-  formatInvitation,
-  getNewPassRefusal,
-  getShareAgainRefusal,
-} from '../sharing';
+import {getNewPassRefusal, getShareAgainRefusal} from '../sharing';
 
 const EVENT_END_MS = Date.parse(buildEvent().endsAt);
 const CONDITIONS = {isCardActive: true, isOnline: true, nowMs: EVENT_END_MS};
@@ -35,15 +30,4 @@ test.each([
 
   expect(getNewPassRefusal(buildTicket(), conditions)).toBe(expected);
   expect(getShareAgainRefusal(buildTicket(), conditions)).toBe(expected);
-});
-
-test('writes the invitation with the full date in campus time', () => {
-  const honolulu = createCampusCalendar([
-    {startsAt: '2020-01-01T00:00:00.000Z', offsetMinutes: -600},
-  ]);
-  const event = buildEvent({startsAt: '2027-06-01T04:00:00Z'});
-
-  expect(formatInvitation(event, honolulu)).toContain(
-    'Graduation Ceremony\nMonday 31 May 2027, 18:00\nGreat Hall',
-  );
 });
