@@ -51,7 +51,7 @@ export const guestLabelSchema = userTextSchema.regex(
 
 export const ticketCallables = {
   getTickets: {
-    /** With `ticketId`, the reply holds that ticket alone, if the caller owns it. */
+    /** With `ticketId`, the reply holds only that ticket, if the caller owns it. */
     request: z.object({ticketId: idSchema.nullish()}),
     reply: z.object({tickets: z.array(ticketSchema)}),
   },

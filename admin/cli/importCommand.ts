@@ -23,7 +23,7 @@ const formatSummary = (summary: ImportSummary): string =>
 
 export const importCommand = createProjectCommand('import')
   .description("check the university's files, then write what has changed")
-  .argument('<folder>', 'holds any of the CSV files, and photos/')
+  .argument('<directory>', 'holds any of the CSV files, and photos/')
   .option('--dry-run', 'check and count, but write nothing')
   .addHelpText(
     'after',

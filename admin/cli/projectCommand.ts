@@ -15,7 +15,7 @@ const describeServices = (): string => {
   if (firestoreHost && authHost) {
     return `emulators at ${firestoreHost} and ${authHost}`;
   }
-  // With only one of them set, a rehearsal would change live accounts or live data.
+  // With only one of them set, a run meant for the emulators would change live accounts or live data.
   if (firestoreHost || authHost) {
     throw new Error(
       'Set both FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST, or neither',

@@ -3,7 +3,7 @@
  * a sentence that starts with the cell's text.
  */
 import {uniq} from 'es-toolkit';
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {idSchema, LIMITS} from '@contract';
 
@@ -80,7 +80,7 @@ export const createUrlCell = (protocols: string[]) =>
     z.url({
       protocol: new RegExp(`^(${protocols.join('|')})$`),
       normalize: true,
-      error: `is not an address that starts with ${protocols.map(protocol => `${protocol}:`).join(' or ')}`,
+      error: `is not a URL that starts with ${protocols.map(protocol => `${protocol}:`).join(' or ')}`,
     }),
   );
 

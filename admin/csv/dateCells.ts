@@ -2,7 +2,7 @@
 import {format} from 'date-fns/format';
 import {parse} from 'date-fns/parse';
 import {uniq} from 'es-toolkit';
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {
   parseCampusDateTime,

@@ -1,7 +1,7 @@
 import {isUtf8} from 'node:buffer';
 
 import {isEqual} from 'es-toolkit';
-import type {z} from 'zod';
+import type * as z from 'zod';
 
 import {quoteCell, UnreadableFileError, type Fault} from './faults';
 import {findHeader, type Header} from './header';

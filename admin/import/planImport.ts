@@ -47,10 +47,10 @@ export const planImport = async (
 ): Promise<ImportStep[]> => {
   const {tables, photoFiles} = source;
   progress.start('Reading the database and the accounts', 2);
-  const advance = () => progress.advance(1);
+  const advanceProgress = () => progress.advance(1);
   const [stored, accountEmails] = await Promise.all([
-    readStoredCampus(store, source).finally(advance),
-    readRosterAccounts(auth, source).finally(advance),
+    readStoredCampus(store, source).finally(advanceProgress),
+    readRosterAccounts(auth, source).finally(advanceProgress),
   ]);
 
   const target = buildTargetCampus(source, stored);

@@ -33,10 +33,13 @@ const findName = (names: string[], lowerCaseName: string) =>
   names.find(name => name.toLowerCase() === lowerCaseName);
 
 /** Splits the entries of `directory` by whether they match `knownNames`, in any case. */
-const listEntries = async (directory: string, knownNames: string[]) => {
+const listDirectoryEntries = async (
+  directory: string,
+  knownNames: string[],
+) => {
   const entryNames = await readdir(directory).catch((error: unknown) => {
     throw new Error(
-      `Cannot open the folder ${directory}: ${getErrorMessage(error)}`,
+      `Cannot open the directory ${directory}: ${getErrorMessage(error)}`,
     );
   });
   const matchedNames = knownNames.flatMap(
@@ -44,7 +47,7 @@ const listEntries = async (directory: string, knownNames: string[]) => {
   );
   if (matchedNames.length === 0) {
     throw new Error(
-      `The folder ${directory} holds none of these: ${knownNames.join(', ')}`,
+      `The directory ${directory} holds none of these: ${knownNames.join(', ')}`,
     );
   }
   return {matchedNames, ignoredNames: difference(entryNames, matchedNames)};
@@ -102,7 +105,7 @@ export const readSource = async (
   progress: Progress,
 ): Promise<Source> => {
   const schemas = createRowSchemas(timeZone);
-  const {matchedNames, ignoredNames} = await listEntries(directory, [
+  const {matchedNames, ignoredNames} = await listDirectoryEntries(directory, [
     ...Object.keys(schemas).map(name => `${name}.csv`),
     PHOTO_DIRECTORY_NAME,
   ]);

@@ -2,7 +2,7 @@
  * The columns of each file. An optional column parses to null for an empty
  * cell, and has no key when it is absent, so a spread keeps the stored value.
  */
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {audienceSchema, classKindSchema, roleSchema} from '@contract';
 

@@ -20,10 +20,13 @@ import {storage} from './storage';
 
 export const createPhoneServices = (
   campus: CampusConfig,
-  connect = connectFirebase,
+  openConnection = connectFirebase,
 ): Services => {
   const {auth, functions} = createFirebaseServices(() =>
-    connect(campus.firebase, getReactNativePersistence(credentialStorage)),
+    openConnection(
+      campus.firebase,
+      getReactNativePersistence(credentialStorage),
+    ),
   );
 
   // The SDK queues a sign-out behind its start-up request, which can take 60 s

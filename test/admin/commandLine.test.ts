@@ -26,17 +26,33 @@ const runImport = (files, ...options) =>
     runCommand('import', directory, ...options),
   );
 
-test('import names the project, warns of what it ignores and prints the counts', async () => {
-  const {exitCode, stdout, stderr} = await runImport({
+describe('a successful import', () => {
+  const FILES = {
     'Gates.CSV': 'id,name,actve\ngate-1,Main Gate,no\ngate-9,Gate 9,no',
     'enrolments.csv': '',
+  };
+
+  test('prints only the counts to stdout, and exits with 0', async () => {
+    expect(await runImport(FILES)).toMatchObject({
+      exitCode: 0,
+      stdout: expect.stringMatching(
+        /^gates: +1 added, 1 changed, 0 unchanged\n$/,
+      ),
+    });
   });
 
-  expect(exitCode).toBe(0);
-  expect(stderr).toContain(`Project: ${project.projectId}`);
-  expect(stderr).toContain('Ignored the file "enrolments.csv"');
-  expect(stderr).toContain('Ignored the column "actve" of Gates.CSV');
-  expect(stdout).toMatch(/^gates: +1 added, 1 changed, 0 unchanged\n$/);
+  test('names the project', async () => {
+    const {stderr} = await runImport(FILES);
+
+    expect(stderr).toContain(`Project: ${project.projectId}`);
+  });
+
+  test('warns of the files and columns that it ignores', async () => {
+    const {stderr} = await runImport(FILES);
+
+    expect(stderr).toContain('Ignored the file "enrolments.csv"');
+    expect(stderr).toContain('Ignored the column "actve" of Gates.CSV');
+  });
 });
 
 test('import --dry-run writes nothing', async () => {

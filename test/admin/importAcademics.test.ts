@@ -63,7 +63,7 @@ test('dropped removes the last course of a semester', async () => {
   expect(profile).toMatchObject({courses: [], classSessions: []});
 });
 
-test('a file for this term leaves earlier grades alone', async () => {
+test('a file for this term keeps earlier grades', async () => {
   const {records} = await getProfileAfterImport({
     enrollments: [{personId, courseId: 'music', grade: ''}],
   });

@@ -52,7 +52,7 @@ test('an empty cell clears the stored value', async () => {
   expect(await project.readPerson('ann')).toMatchObject({program: null});
 });
 
-test('leaves a person who is missing from the file alone', async () => {
+test('does not change a person who is missing from the file', async () => {
   const before = await project.readPerson('bo');
 
   await importPeople(createPerson('ann', {fullName: 'Ann Lee'}));

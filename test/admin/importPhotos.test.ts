@@ -32,13 +32,13 @@ test('replaces a photo when its file changes', async () => {
   expect((await project.readPhoto('ann')).url).not.toBe(before.url);
 });
 
-test('stores an https address from the roster', async () => {
+test('stores an https URL from the roster', async () => {
   await importPhotoUrl(PHOTO_URL);
 
   expect(await project.readPhoto('ann')).toMatchObject({url: PHOTO_URL});
 });
 
-test('an empty photoUrl deletes a stored address', async () => {
+test('an empty photoUrl deletes a stored URL', async () => {
   await importPhotoUrl(PHOTO_URL);
   await importPhotoUrl('');
 
@@ -52,7 +52,7 @@ test('an empty photoUrl keeps a photo from a file', async () => {
   expect((await project.readPhoto('ann')).url).toMatch(/^data:image\/jpeg/);
 });
 
-test('a file takes precedence over an address', async () => {
+test('a file takes precedence over a URL', async () => {
   await importPhotoUrl(PHOTO_URL, {'photos/ann.png': await createPng()});
 
   expect((await project.readPhoto('ann')).url).toMatch(/^data:image\/jpeg/);

@@ -58,14 +58,14 @@ test('a second run writes nothing', async () => {
 test.each(['people', 'transcripts', 'tickets', 'photos'])(
   'a run that stopped before the %s is completed by the next',
   async stepName => {
-    const start = label => {
+    const interruptAtStep = label => {
       if (label === `Writing ${stepName}`) {
         throw new Error('Interrupted');
       }
     };
     await expect(
       importDirectory(project, SAMPLE_DIRECTORY, {
-        progress: {start, advance: noop},
+        progress: {start: interruptAtStep, advance: noop},
       }),
     ).rejects.toThrow('Interrupted');
 

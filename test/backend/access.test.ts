@@ -9,14 +9,17 @@ import {
 } from '../support/backend';
 
 let campus;
-let valid;
+let validCalls;
 
 const resetValidCalls = async () => {
-  valid = await prepareValidCalls(campus);
+  validCalls = await prepareValidCalls(campus);
 };
 
 const updateBothCallers = fields =>
-  Promise.all([valid.student.update(fields), valid.officer.update(fields)]);
+  Promise.all([
+    validCalls.student.update(fields),
+    validCalls.officer.update(fields),
+  ]);
 
 beforeAll(async () => {
   campus = await createTestCampus({now: '2027-04-01T10:00:00Z'});
@@ -24,11 +27,11 @@ beforeAll(async () => {
 
 afterAll(() => campus.close());
 
-describe('the rightful caller', () => {
+describe('the authorized caller', () => {
   beforeAll(resetValidCalls);
 
   test.each(CALLABLE_NAMES)('can call %s', name =>
-    expect(valid.call(name)).resolves.toBeDefined(),
+    expect(validCalls.call(name)).resolves.toBeDefined(),
   );
 });
 
@@ -37,7 +40,7 @@ describe('a signed-out caller', () => {
 
   test.each(CALLABLE_NAMES)('cannot call %s', name =>
     expectRefusal(
-      campus.callSignedOut(name, valid.requests[name]),
+      campus.callSignedOut(name, validCalls.requests[name]),
       'unauthenticated',
       REFUSALS.signInRequired,
     ),
@@ -51,7 +54,7 @@ describe('an account with no profile', () => {
     const account = await campus.addAccount();
 
     await expectRefusal(
-      account.call(name, valid.requests[name]),
+      account.call(name, validCalls.requests[name]),
       'permission-denied',
       REFUSALS.noProfile,
     );
@@ -65,7 +68,11 @@ describe('after an administrator signs a person out', () => {
   });
 
   test.each(CALLABLE_NAMES)('the old session cannot call %s', name =>
-    expectRefusal(valid.call(name), 'unauthenticated', REFUSALS.sessionRevoked),
+    expectRefusal(
+      validCalls.call(name),
+      'unauthenticated',
+      REFUSALS.sessionRevoked,
+    ),
   );
 
   test('a later sign-in is accepted', async () => {
@@ -79,14 +86,17 @@ describe('after an administrator signs a person out', () => {
 describe('the staff role', () => {
   beforeAll(async () => {
     await resetValidCalls();
-    await valid.officer.update({role: 'student'});
+    await validCalls.officer.update({role: 'student'});
   });
 
   test.each(STAFF_CALLABLE_NAMES)(
     'cannot be claimed in a request to %s',
     name =>
       expectRefusal(
-        valid.student.call(name, {...valid.requests[name], role: 'staff'}),
+        validCalls.student.call(name, {
+          ...validCalls.requests[name],
+          role: 'staff',
+        }),
         'permission-denied',
         REFUSALS.staffOnly,
       ),
@@ -95,7 +105,11 @@ describe('the staff role', () => {
   test.each(STAFF_CALLABLE_NAMES)(
     'once removed, is gone on the next %s',
     name =>
-      expectRefusal(valid.call(name), 'permission-denied', REFUSALS.staffOnly),
+      expectRefusal(
+        validCalls.call(name),
+        'permission-denied',
+        REFUSALS.staffOnly,
+      ),
   );
 });
 
@@ -112,7 +126,11 @@ describe.each(['addStudent', 'addStaff'])('another person from %s', builder => {
     ['revokeGuestPass', REFUSALS.passNotFound],
     ['cancelBooking', REFUSALS.bookingNotFound],
   ])("cannot call %s on the owner's document", (name, reason) =>
-    expectRefusal(other.call(name, valid.requests[name]), 'not-found', reason),
+    expectRefusal(
+      other.call(name, validCalls.requests[name]),
+      'not-found',
+      reason,
+    ),
   );
 
   test.each([
@@ -121,7 +139,7 @@ describe.each(['addStudent', 'addStaff'])('another person from %s', builder => {
     ['guest_pass', 'pass'],
   ])("gets no token for the owner's %s", (subjectType, key) =>
     expectRefusal(
-      other.call('issueToken', {subjectType, subjectId: valid[key].id}),
+      other.call('issueToken', {subjectType, subjectId: validCalls[key].id}),
       'permission-denied',
       REFUSALS.notYourCode,
     ),
@@ -142,7 +160,7 @@ describe('another officer', () => {
       const other = await campus.addStaff();
 
       await expectRefusal(
-        other.call(name, valid.requests[name]),
+        other.call(name, validCalls.requests[name]),
         'not-found',
         REFUSALS.scanNotFound,
       );
@@ -180,10 +198,10 @@ describe('the holder of a suspended card', () => {
   });
 
   test.each(refusedNames)('cannot call %s', name =>
-    expectRefusal(valid.call(name), 'permission-denied', 'Card suspended'),
+    expectRefusal(validCalls.call(name), 'permission-denied', 'Card suspended'),
   );
 
   test.each(allowedNames)('can still call %s', name =>
-    expect(valid.call(name)).resolves.toBeDefined(),
+    expect(validCalls.call(name)).resolves.toBeDefined(),
   );
 });

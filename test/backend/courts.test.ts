@@ -184,7 +184,7 @@ describe('cancelBooking', () => {
     );
   });
 
-  test("when repeated, leaves the slot's next holder alone", async () => {
+  test("when repeated, keeps the slot's next booking", async () => {
     const booking = await bookSlot(student, 12);
     await cancelBooking(booking);
     const nextHolder = await campus.addStudent();

@@ -47,24 +47,28 @@ test('every callable takes at most four round trips', async () => {
   });
 });
 
-test('a ticket scan and a pass scan each take three requests', async () => {
-  const {student, ticket} = await addTicketHolder(campus);
-  const pass = await campus.addPass(student, ticket);
-  const {scan} = await addCheckpoint(campus);
-  const expectedUsage = {
-    roundTripCount: 3,
-    requestCount: 3,
-    readCount: 7,
-    writeCount: 3,
-  };
+test.each(['ticket', 'guest_pass'])(
+  'a %s scan takes three requests',
+  async subjectType => {
+    const {student, ticket} = await addTicketHolder(campus);
+    const subjects = {
+      ticket,
+      guest_pass: await campus.addPass(student, ticket),
+    };
+    const {scan} = await addCheckpoint(campus);
 
-  expect(await measureDatabaseUsage(() => scan('ticket', ticket))).toEqual(
-    expectedUsage,
-  );
-  expect(await measureDatabaseUsage(() => scan('guest_pass', pass))).toEqual(
-    expectedUsage,
-  );
-});
+    const usage = await measureDatabaseUsage(() =>
+      scan(subjectType, subjects[subjectType]),
+    );
+
+    expect(usage).toEqual({
+      roundTripCount: 3,
+      requestCount: 3,
+      readCount: 7,
+      writeCount: 3,
+    });
+  },
+);
 
 test('getTickets makes as many requests for 41 tickets as for one', async () => {
   const {student} = await addTicketHolder(campus);

@@ -78,11 +78,11 @@ const readState = async ({store}) => ({
 
 const expectOneGrantPerCheckIn = ({tickets, passes, scans}) => {
   for (const {id, checkIn} of [...tickets, ...passes]) {
-    const standingGrants = scans.filter(
+    const activeGrants = scans.filter(
       scan =>
         scan.subjectId === id && scan.result === 'granted' && !scan.undoneAt,
     );
-    expect(standingGrants.map(scan => scan.id)).toEqual(
+    expect(activeGrants.map(scan => scan.id)).toEqual(
       checkIn ? [checkIn.scanId] : [],
     );
   }
@@ -112,9 +112,10 @@ const expectBookingLimits = ({bookings, slots}) => {
   const activeBookings = bookings.filter(
     booking => booking.status === 'active',
   );
-  const describeHold = hold => `${deriveSlotId(hold)} ${hold.userId}`;
-  expect(sortValues(activeBookings, describeHold)).toEqual(
-    sortValues(slots, describeHold),
+  const formatSlotAndUser = document =>
+    `${deriveSlotId(document)} ${document.userId}`;
+  expect(sortValues(activeBookings, formatSlotAndUser)).toEqual(
+    sortValues(slots, formatSlotAndUser),
   );
   for (const {userId} of activeBookings) {
     const ownBookings = activeBookings.filter(

@@ -37,7 +37,7 @@ const scanUntilKilled = async () => {
   await functionsProcess.kill();
 };
 
-/** Reads in one transaction, because a commit sent before the kill can land late. */
+/** Reads in one transaction, because a commit sent before the kill can be applied after it. */
 const readTicketsAndScans = ({database, tickets, scans}) =>
   database.runTransaction(
     transaction =>

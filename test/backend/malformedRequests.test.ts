@@ -15,17 +15,17 @@ const FIELDS = CALLABLE_NAMES.flatMap(name =>
 const ID_FIELDS = FIELDS.filter(([, field]) => field.endsWith('Id'));
 
 let campus;
-let valid;
+let validCalls;
 
 beforeAll(async () => {
   campus = await createTestCampus({now: '2027-04-01T10:00:00Z'});
-  valid = await prepareValidCalls(campus);
+  validCalls = await prepareValidCalls(campus);
 });
 
 afterAll(() => campus.close());
 
 const callWithField = (name, field, value) =>
-  valid.call(name, {...valid.requests[name], [field]: value});
+  validCalls.call(name, {...validCalls.requests[name], [field]: value});
 
 const expectFieldRefusals = async (name, field, values) => {
   for (const value of values) {
@@ -42,7 +42,7 @@ test.each(CALLABLE_NAMES)(
   async name => {
     for (const request of ['text', 7, []]) {
       await expectRefusal(
-        valid.call(name, request),
+        validCalls.call(name, request),
         'invalid-argument',
         expect.stringContaining('expected object'),
       );

@@ -146,7 +146,7 @@ describe('admitManually', () => {
     });
   });
 
-  test('uses a ticket up', async () => {
+  test('marks a ticket as used', async () => {
     await admitManually('ticket', ticket);
 
     expect((await admitManually('ticket', ticket)).reason).toBe(

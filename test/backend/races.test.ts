@@ -149,7 +149,7 @@ describe('when other calls run between a read and its commit', () => {
     );
   });
 
-  test('a duplicate undo leaves a later check-in alone', async () => {
+  test('a duplicate undo keeps a later check-in', async () => {
     const {scanId} = await scan('ticket', ticket);
     runBeforeNextCommit(async () => {
       await officer.call('undoScan', {scanId});
@@ -161,7 +161,7 @@ describe('when other calls run between a read and its commit', () => {
     expect((await scan('ticket', ticket)).reason).toBe('Ticket already used');
   });
 
-  test('a duplicate cancellation leaves a later booking alone', async () => {
+  test('a duplicate cancellation keeps a later booking', async () => {
     const nextHolder = await campus.addStudent();
     const court = await campus.addCourt();
     const slot = {courtId: court.id, date: campus.getDate(1), startHour: 18};

@@ -97,7 +97,7 @@ test.each([
   [23, '2027-03-28', '2027-03-27T23:00:00Z'],
   [25, '2027-10-31', '2027-10-30T22:00:00Z'],
 ])(
-  'the counts of a %i-hour day turn over once, at campus midnight',
+  'the counts of a %i-hour day reset once, at campus midnight',
   async (hourCount, date, midnight) => {
     const {officer, scan, scanText} = await addCheckpoint(campus);
     const setMinutesAfterMidnight = minutes =>

@@ -112,7 +112,7 @@ describe('an ID', () => {
 describe('"Invalid code"', () => {
   test.each([
     ['an empty code', () => ''],
-    ['a web address', () => 'https://example.edu/menu?table=4'],
+    ['a URL', () => 'https://example.edu/menu?table=4'],
     ['4 KB of text', () => 'x'.repeat(4096)],
     [
       'the longest accepted text',

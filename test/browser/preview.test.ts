@@ -135,7 +135,7 @@ test('the Webcam switch scans the frames of a video stream', async () => {
   await officerPhone.expectText('Denied', 'Invalid code');
 });
 
-test('a phone-sized window shows the app alone', async () => {
+test('a phone-sized window shows only the app', async () => {
   const preview = await openPreview({width: 390, height: 844});
 
   await preview.expectText('Continue as guest');

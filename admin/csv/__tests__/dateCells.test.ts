@@ -7,7 +7,7 @@ import {createInstantCell, dateCell, timeCell} from '../dateCells';
 
 fc.configureGlobal({seed: 20270109});
 
-const anyDate = fc.date({
+const dateArbitrary = fc.date({
   min: new Date('2000-01-01'),
   max: new Date('2060-01-01'),
   noInvalidDate: true,
@@ -27,7 +27,7 @@ describe('dateCell', () => {
     'yyyy-MM-dd 00:00:00',
   ])('reads every date written as %s', dateFormat => {
     fc.assert(
-      fc.property(anyDate, date => {
+      fc.property(dateArbitrary, date => {
         expect(dateCell.parse(format(date, dateFormat))).toBe(
           format(date, 'yyyy-MM-dd'),
         );
@@ -38,7 +38,7 @@ describe('dateCell', () => {
   test('never swaps the day and the month', () => {
     fc.assert(
       fc.property(
-        anyDate,
+        dateArbitrary,
         fc.constantFrom('dd/MM/yyyy', 'M/d/yyyy', 'd.M.yyyy'),
         (date, dateFormat) => {
           const {data} = dateCell.safeParse(format(date, dateFormat));
@@ -48,7 +48,7 @@ describe('dateCell', () => {
     );
   });
 
-  test('names both readings of an ambiguous date, and the cure', () => {
+  test('names both readings of an ambiguous date, and the format to use', () => {
     expect(getCause(dateCell, '03/04/2027')).toBe(
       'could be 2027-04-03 or 2027-03-04. Write it as YYYY-MM-DD',
     );
@@ -71,7 +71,7 @@ describe('timeCell', () => {
     'reads every time written as %s',
     timeFormat => {
       fc.assert(
-        fc.property(anyDate, date => {
+        fc.property(dateArbitrary, date => {
           expect(timeCell.parse(format(date, timeFormat))).toBe(
             format(date, 'HH:mm'),
           );
@@ -116,7 +116,7 @@ describe('createInstantCell', () => {
     timeZone => {
       const cell = createInstantCell(timeZone);
       fc.assert(
-        fc.property(anyDate, date => {
+        fc.property(dateArbitrary, date => {
           const localTime = toCampusDateTime(date.getTime(), timeZone);
           expect(
             toCampusDateTime(Date.parse(cell.parse(localTime)), timeZone),

@@ -1,6 +1,6 @@
 import {stringify} from 'csv-stringify/sync';
 import fc from 'fast-check';
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {codeCell, textCell} from '../cells';
 import {formatFault} from '../faults';
@@ -12,10 +12,11 @@ const schema = z.object({
   program: textCell.nullish(),
 });
 
-const parse = contents =>
+const parsePeople = contents =>
   parseTable('people.csv', Buffer.from(contents), schema);
-const parseValues = contents => parse(contents).rows.map(({values}) => values);
-const parseFaults = contents => parse(contents).faults.map(formatFault);
+const parseValues = contents =>
+  parsePeople(contents).rows.map(({values}) => values);
+const parseFaults = contents => parsePeople(contents).faults.map(formatFault);
 
 test.each([
   ['a byte order mark', '\uFEFFid,fullName\n007,Ann Lee\n'],
@@ -35,7 +36,7 @@ test.each([
   ],
   ['a repeated header', 'id,fullName\n007,Ann Lee\nid,fullName'],
 ])('reads a file with %s', (_, contents) => {
-  const {rows, faults} = parse(contents);
+  const {rows, faults} = parsePeople(contents);
 
   expect(faults).toEqual([]);
   expect(rows.map(({values}) => values)).toEqual([
@@ -73,7 +74,7 @@ test('reports a fault or returns every row, whatever is inserted into a file', (
       fc.nat(body.length),
       fc.constantFrom('"', '""', ',', '\0', ',"'),
       (index, insertedText) => {
-        const {rows, faults} = parse(
+        const {rows, faults} = parsePeople(
           `id,fullName,program\n${body.slice(0, index)}${insertedText}${body.slice(index)}`,
         );
         expect(faults.length > 0 || rows.length === 3).toBe(true);
@@ -95,7 +96,7 @@ test.each(['1,Ann,', '1,Ann', '1,Ann,NULL'])(
 );
 
 test('lists the ignored columns', () => {
-  expect(parse('id,fullName,progrm\n1,Ann,Law').ignoredColumns).toEqual([
+  expect(parsePeople('id,fullName,progrm\n1,Ann,Law').ignoredColumns).toEqual([
     'progrm',
   ]);
 });

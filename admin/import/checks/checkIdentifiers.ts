@@ -22,7 +22,7 @@ const listIdentifiers = (person: PersonDocument) =>
     return value ? [{field, value, key: toLookupKey(value)}] : [];
   });
 
-/** Indexes the identifiers of the people and accounts that the import leaves alone. */
+/** Indexes the identifiers of the people and accounts that the import does not change. */
 const indexRetainedIdentifiers = (
   stored: StoredCampus,
   accountEmails: EmailsByUid,

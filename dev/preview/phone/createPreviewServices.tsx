@@ -89,7 +89,7 @@ export const createPreviewServices = (
 ): Services => {
   const {getState, setState, subscribe} = device;
   const {firebase} = demoCampusConfig;
-  const connect = () =>
+  const connectToEmulators = () =>
     attachEmulators(
       connectFirebase(firebase, browserLocalPersistence, options.phoneId),
       HOST,
@@ -97,7 +97,7 @@ export const createPreviewServices = (
     );
 
   return {
-    ...createFirebaseServices(connect),
+    ...createFirebaseServices(connectToEmulators),
     campus: demoCampusConfig,
     storage: device.storage,
     clock: {

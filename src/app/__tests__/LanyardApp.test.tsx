@@ -24,7 +24,7 @@ const pressSubmitKey = label =>
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a screen that throws is replaced by a recovery screen that leads back', async () => {
+test('a screen that throws is replaced by a recovery screen with a retry', async () => {
   await renderThrowingScreen(createFakeServices());
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 

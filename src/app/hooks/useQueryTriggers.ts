@@ -4,7 +4,7 @@ import {useEffect} from 'react';
 import type {Services} from '@/di';
 import {useObservable} from '@/shared/hooks';
 
-/** Makes queries refetch when the app wakes and when the network returns. */
+/** Makes queries refetch when the app resumes and when the network returns. */
 export const useQueryTriggers = (services: Services) => {
   const isForeground = useObservable(services.isForeground);
   const isOnline = useObservable(services.isOnline);

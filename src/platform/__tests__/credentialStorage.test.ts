@@ -63,12 +63,22 @@ test('stays signed in after a restart without a connection', async () => {
   expect(await getAccountId(await launchApp())).toBe(ACCOUNT.id);
 });
 
-test('starts signed out after a reinstall, and empties the keychain', async () => {
-  const {storage} = await launchSignedIn();
-  await storage.clear();
+describe('a reinstall', () => {
+  let accountId;
 
-  expect(await getAccountId(await launchApp())).toBeNull();
-  expect(keychainEntries.size).toBe(0);
+  beforeEach(async () => {
+    const {storage} = await launchSignedIn();
+    await storage.clear();
+    accountId = await getAccountId(await launchApp());
+  });
+
+  test('starts signed out', () => {
+    expect(accountId).toBeNull();
+  });
+
+  test('empties the keychain', () => {
+    expect(keychainEntries.size).toBe(0);
+  });
 });
 
 describe('sign-out empties the keychain', () => {

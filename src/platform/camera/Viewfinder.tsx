@@ -6,7 +6,7 @@ import type {ViewfinderProps} from '@/di';
 
 import {useQrCodeOutput} from './useQrCodeOutput';
 
-/** CameraX cancels a torch request when a newer request or a stop overtakes it. */
+/** CameraX cancels a torch request when a newer request or a stop supersedes it. */
 const isCancellation = (error: Error): boolean =>
   error.message.includes('OperationCanceledException');
 

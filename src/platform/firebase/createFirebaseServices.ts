@@ -4,12 +4,12 @@ import type {FirebaseConnection} from './connectFirebase';
 import {createAuthService} from './createAuthService';
 import {createFunctionsService} from './createFunctionsService';
 
-/** Calls `connect` once, on first use, so that a guest never starts Firebase. */
+/** Calls `openConnection` once, on first use, so that a guest never starts Firebase. */
 export const createFirebaseServices = (
-  connect: () => FirebaseConnection,
+  openConnection: () => FirebaseConnection,
 ): Pick<Services, 'auth' | 'functions'> => {
   let connection: FirebaseConnection | undefined;
-  const getConnection = () => (connection ??= connect());
+  const getConnection = () => (connection ??= openConnection());
 
   return {
     auth: createAuthService(() => getConnection().auth),

@@ -1,5 +1,5 @@
 import {QueryCache, QueryClient} from '@tanstack/react-query';
-import {z} from 'zod';
+import * as z from 'zod';
 
 import {RefusalError} from '@/di';
 import {CALLABLES, type CallableName, type ReplyOf} from '@contract';

@@ -6,7 +6,7 @@ const REUSE_WINDOW_MS = 2 * 60_000;
 const CONTENT_SELECTORS: {
   [Name in CallableName]?: (request: RequestOf<Name>) => unknown[];
 } = {
-  // Selecting the subject lets a rotated code settle the unanswered scan.
+  // A rotated token has the same subject, so it repeats the unanswered scan.
   verifyScan: ({token, gateId}) => [
     parseToken(token)?.subjectId ?? token,
     gateId,

@@ -52,7 +52,7 @@ const fetchReply = async <Name extends CallableName>(
 
 /**
  * Reads through the offline cache. Fetches when the screen gains focus, the app
- * wakes or the network returns, and never while the screen is hidden.
+ * resumes or the network returns, and never while the screen is hidden.
  */
 export const useCallableQuery = <Name extends CallableName>(
   name: Name,

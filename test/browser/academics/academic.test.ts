@@ -1,7 +1,7 @@
 import {openStudentApp} from './openStudentApp';
 
 describe('Academic', () => {
-  it('shows the semester, the GPA with two decimals and the credits', async () => {
+  test('shows the semester, the GPA with two decimals and the credits', async () => {
     const app = await openStudentApp('academic');
 
     await app.expectText('Spring 2027');
@@ -12,7 +12,7 @@ describe('Academic', () => {
     );
   });
 
-  it('lists each course, also one with no class times or no credits', async () => {
+  test('lists each course, also one with no class times or no credits', async () => {
     const app = await openStudentApp('academic');
 
     await app.expectText('Distributed Systems', 'CS 412 · 4 credits');

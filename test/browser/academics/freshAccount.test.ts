@@ -9,7 +9,7 @@ const EMPTY_TEXTS_BY_PATH = {
 };
 
 describe('a fresh account', () => {
-  it('has an empty state on each screen', async () => {
+  test('has an empty state on each screen', async () => {
     const app = await openStudentApp('home', {
       terms: [{semester: SPRING_TERM.semester}],
     });
@@ -20,7 +20,7 @@ describe('a fresh account', () => {
     }
   });
 
-  it('has no GPA and no credits before any semester is imported', async () => {
+  test('has no GPA and no credits before any semester is imported', async () => {
     const app = await openStudentApp('home', {terms: []});
 
     await app.expectText('Between semesters');

@@ -9,7 +9,7 @@ const CACHED_TEXTS_BY_PATH = {
   records: 'Compilers',
 };
 
-it('shows each screen from the cache after a cold start offline', async () => {
+test('shows each screen from the cache after a cold start offline', async () => {
   const app = await openStudentApp('home');
   await waitFor(async () =>
     expect(JSON.stringify(await app.readStorage())).toContain('Compilers'),

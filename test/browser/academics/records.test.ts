@@ -11,7 +11,7 @@ const TRANSFERRED_TERM = {
 };
 
 describe('Records', () => {
-  it('shows a term with its GPA, courses and grades', async () => {
+  test('shows a term with its GPA, courses and grades', async () => {
     const app = await openStudentApp('records');
 
     await app.expectSection(
@@ -23,7 +23,7 @@ describe('Records', () => {
     );
   });
 
-  it('plots the term GPA from the oldest term to the newest', async () => {
+  test('plots the term GPA from the oldest term to the newest', async () => {
     const app = await openStudentApp('records', {
       terms: [TRANSFERRED_TERM, FALL_TERM],
     });
@@ -33,13 +33,13 @@ describe('Records', () => {
     expect(await plot.locator('circle').count()).toBe(2);
   });
 
-  it('explains a term that has a GPA and no grades', async () => {
+  test('explains a term that has a GPA and no grades', async () => {
     const app = await openStudentApp('records', {terms: [TRANSFERRED_TERM]});
 
     await app.expectText('No course grades are on file for this term.');
   });
 
-  it('shows grades that were posted before the term GPA', async () => {
+  test('shows grades that were posted before the term GPA', async () => {
     const app = await openStudentApp('records', {
       terms: [{...FALL_TERM, standing: null}],
     });

@@ -5,7 +5,7 @@ import {waitFor} from '../../support/browser';
 const SMALL_PHONE = {width: 320, height: 568};
 
 describe('the week grid', () => {
-  it('shows the course, time, type and room of a class', async () => {
+  test('shows the course, time, type and room of a class', async () => {
     const app = await openStudentApp('schedule');
 
     const blockText = await app.getControl(/Monday 08:00 to 09:20/).innerText();
@@ -18,7 +18,7 @@ describe('the week grid', () => {
     ]);
   });
 
-  it('shows two classes on Friday 14:00–15:50 side by side', async () => {
+  test('shows two classes on Friday 14:00–15:50 side by side', async () => {
     const app = await openStudentApp('schedule', {viewport: SMALL_PHONE});
 
     await waitFor(async () => {
@@ -32,7 +32,7 @@ describe('the week grid', () => {
     });
   });
 
-  it('shows a class on Saturday, one at 07:00 and one until 22:30', async () => {
+  test('shows a class on Saturday, one at 07:00 and one until 22:30', async () => {
     const term = createChoirTerm(
       createSession('Sat', '10:00', '11:30'),
       createSession('Tue', '07:00', '07:50'),
@@ -46,7 +46,7 @@ describe('the week grid', () => {
     }
   });
 
-  it("opens a sheet with a class's details", async () => {
+  test("opens a sheet with a class's details", async () => {
     const app = await openStudentApp('schedule');
 
     await app.tap(/^CS 412.*Friday/);
@@ -60,7 +60,7 @@ describe('the week grid', () => {
     );
   });
 
-  it('opens a class that has no room', async () => {
+  test('opens a class that has no room', async () => {
     const app = await openStudentApp('schedule');
 
     await app.tap(/Thursday 13:00/);
@@ -68,13 +68,13 @@ describe('the week grid', () => {
     await app.expectSection('Lecture', 'Interaction Design', 'No room');
   });
 
-  it('lists a course that has no class times', async () => {
+  test('lists a course that has no class times', async () => {
     const app = await openStudentApp('schedule', {terms: [createChoirTerm()]});
 
     await app.expectSection('Courses', 'University Choir', 'No class times');
   });
 
-  it('moves the line for now through the class under way', async () => {
+  test('moves the line for now through the class under way', async () => {
     const app = await openStudentApp('schedule');
 
     await app.advanceMinutes(65);
@@ -91,7 +91,7 @@ describe('the week grid', () => {
     });
   });
 
-  it('opens with today in view when it is wider than the screen', async () => {
+  test('opens with today in view when it is wider than the screen', async () => {
     const app = await openStudentApp('schedule', {
       viewport: SMALL_PHONE,
       textScale: 2,
@@ -105,7 +105,7 @@ describe('the week grid', () => {
 });
 
 describe('the day list', () => {
-  it('marks the class under way', async () => {
+  test('marks the class under way', async () => {
     const app = await openStudentApp('schedule', {now: '2027-04-01T14:30:00Z'});
 
     await app.tap('Day');
@@ -115,7 +115,7 @@ describe('the day list', () => {
     );
   });
 
-  it('shows the classes of the chosen day', async () => {
+  test('shows the classes of the chosen day', async () => {
     const app = await openStudentApp('schedule');
 
     await app.tap('Day');
@@ -124,7 +124,7 @@ describe('the day list', () => {
     await app.expectText('14:00–15:50', 'CS 412 · Lab', 'Lab 3', 'Studio B');
   });
 
-  it('says when a day has no classes', async () => {
+  test('says when a day has no classes', async () => {
     const app = await openStudentApp('schedule');
 
     await app.tap('Day');
@@ -135,7 +135,7 @@ describe('the day list', () => {
 });
 
 describe('the week switcher', () => {
-  it('moves to the next week and back to today', async () => {
+  test('moves to the next week and back to today', async () => {
     const app = await openStudentApp('schedule');
 
     await app.tap('Next week');
@@ -145,7 +145,7 @@ describe('the week switcher', () => {
     await app.expectText('29 Mar – 4 Apr', 'Week 9 of 18');
   });
 
-  it('follows today into a new week', async () => {
+  test('follows today into a new week', async () => {
     const app = await openStudentApp('schedule', {now: '2027-04-04T23:55:00Z'});
 
     await app.advanceMinutes(5);
@@ -153,7 +153,7 @@ describe('the week switcher', () => {
     await app.expectText('5 – 11 Apr');
   });
 
-  it('finds no classes in the week before the semester', async () => {
+  test('finds no classes in the week before the semester', async () => {
     const app = await openStudentApp('schedule', {now: '2027-02-02T12:00:00Z'});
 
     await app.tap('Previous week');

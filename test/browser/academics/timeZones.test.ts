@@ -8,13 +8,13 @@ describe('with the campus in New York and the phone in Los Angeles', () => {
     timeZone: 'America/Los_Angeles',
   };
 
-  it('counts down to the next class in New York', async () => {
+  test('counts down to the next class in New York', async () => {
     const app = await openStudentApp('home', options);
 
     await app.expectSection('Next class', '09:00–10:20', 'in 8 h');
   });
 
-  it("selects New York's day as today", async () => {
+  test("selects New York's day as today", async () => {
     const app = await openStudentApp('schedule', options);
 
     await app.tap('Day');
@@ -24,7 +24,7 @@ describe('with the campus in New York and the phone in Los Angeles', () => {
     );
   });
 
-  it('needs no Intl.DateTimeFormat', async () => {
+  test('needs no Intl.DateTimeFormat', async () => {
     const app = await openStudentApp('home', options);
     await app.page.evaluate('delete Intl.DateTimeFormat');
 
@@ -34,7 +34,7 @@ describe('with the campus in New York and the phone in Los Angeles', () => {
   });
 });
 
-it("keeps Monday's class at 08:00 in Berlin after the clocks change", async () => {
+test("keeps Monday's class at 08:00 in Berlin after the clocks change", async () => {
   const app = await openStudentApp('home', {
     now: '2027-03-26T19:00:00+01:00',
     campusTimeZone: 'Europe/Berlin',
@@ -46,7 +46,7 @@ it("keeps Monday's class at 08:00 in Berlin after the clocks change", async () =
   await app.expectSection('Next class', '08:00–09:20', 'in 1 h');
 });
 
-it('counts down in a half-hour zone', async () => {
+test('counts down in a half-hour zone', async () => {
   const app = await openStudentApp('home', {
     now: '2027-04-01T08:35:00+05:30',
     campusTimeZone: 'Asia/Kolkata',
@@ -55,7 +55,7 @@ it('counts down in a half-hour zone', async () => {
   await app.expectSection('Next class', '09:00–10:20', 'in 25 min');
 });
 
-it("ignores a phone's clock that is a day ahead", async () => {
+test("ignores a phone's clock that is a day ahead", async () => {
   const app = await openStudentApp('home', {clockSkewMs: 24 * 3_600_000});
 
   await app.expectSection('Next class', '09:00–10:20', 'in 25 min');

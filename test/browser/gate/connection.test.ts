@@ -34,7 +34,7 @@ test('Try again after a dropped reply grants once, also minutes later', async ()
   expect(await readScans()).toMatchObject([{result: 'granted'}]);
 });
 
-test("a ticket's next code settles the scan whose reply was dropped", async () => {
+test("a ticket's next code gets the verdict whose reply was dropped", async () => {
   const {campus, ticket, openScanner, readScans} = await createShift();
   const phone = await openScanner();
   await phone.dropNextReply('verifyScan');
@@ -48,7 +48,7 @@ test("a ticket's next code settles the scan whose reply was dropped", async () =
   expect(await readScans()).toMatchObject([{result: 'granted'}]);
 });
 
-test("a grant that arrives after the timeout leaves the next person's denial alone", async () => {
+test("a grant that arrives after the timeout does not replace the next person's denial", async () => {
   const {campus, student, openScanner} = await createShift();
   const phone = await openScanner();
   const lateReply = await phone.holdNextReply('verifyScan');

@@ -69,7 +69,7 @@ test('Undo makes the ticket valid again and keeps the scan on record', async () 
   expect(await readScans()).toMatchObject([{undoneAt: expect.any(String)}]);
 });
 
-test('Undo fails at once offline, and the grant stands', async () => {
+test('Undo fails at once offline, and the scan is unchanged', async () => {
   const {phone, readScans} = await openGrantedTicket();
   await phone.setOnline(false);
 

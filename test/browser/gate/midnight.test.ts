@@ -11,20 +11,17 @@ const openHomeWithOneScan = async (now: string) => {
 test.each([
   ['23-hour', '2030-03-10T23:50:00-04:00'],
   ['25-hour', '2030-11-03T23:50:00-05:00'],
-])(
-  'the counts turn over once at the end of a %s campus day',
-  async (_, now) => {
-    const {phone} = await openHomeWithOneScan(now);
+])('the counts reset once at the end of a %s campus day', async (_, now) => {
+  const {phone} = await openHomeWithOneScan(now);
 
-    await phone.advanceMinutes(11);
+  await phone.advanceMinutes(11);
 
-    await phone.expectCounts({total: 0, valid: 0, invalid: 0});
-    await phone.advanceMinutes(90);
-    expect(phone.listCalls('getScanStats')).toHaveLength(2);
-  },
-);
+  await phone.expectCounts({total: 0, valid: 0, invalid: 0});
+  await phone.advanceMinutes(90);
+  expect(phone.listCalls('getScanStats')).toHaveLength(2);
+});
 
-test('the counts turn over when the app reaches midnight before the server', async () => {
+test('the counts reset when the app reaches midnight before the server', async () => {
   const {phone} = await openHomeWithOneScan('2030-05-14T23:50:00-04:00');
   await Promise.all([
     phone.page.waitForResponse('**/getScanStats'),

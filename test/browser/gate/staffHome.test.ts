@@ -21,13 +21,20 @@ test("the staff card's code is granted at a gate", async () => {
   });
 });
 
-test('the card opens the Staff ID, and the photo opens Profile', async () => {
-  const {officer, openHome} = await createShift();
+test('the card opens the Staff ID', async () => {
+  const {openHome} = await createShift();
   const phone = await openHome();
 
   await phone.tap(/Staff card/);
+
   await phone.expectText('Staff ID');
-  await phone.tap('Back');
+  await phone.getControl('Back').waitFor();
+});
+
+test('the photo opens Profile', async () => {
+  const {officer, openHome} = await createShift();
+  const phone = await openHome();
+
   await phone.tap('Your profile');
 
   await phone.expectText(officer.email, 'Sign out');

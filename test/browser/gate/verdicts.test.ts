@@ -134,7 +134,7 @@ test("does not present the officer's own suspension as the holder's", async () =
   expect(await phone.getResultColor()).toBe(SLATE);
 });
 
-test('takes the scanner away from an officer who was made a student', async () => {
+test("closes the scanner when the officer's role changes to student", async () => {
   const {campus, officer, student, openScanner, readScans} =
     await createShift();
   const phone = await openScanner();

@@ -3,13 +3,13 @@ import {openStudentApp} from '../academics/openStudentApp';
 const FRIDAY_EVENING = '2027-04-02T19:00:00Z';
 
 describe('the next class', () => {
-  it("is Monday's on Friday evening", async () => {
+  test("is Monday's on Friday evening", async () => {
     const app = await openStudentApp('home', {now: FRIDAY_EVENING});
 
     await app.expectSection('Next class', 'Mon 5 Apr', '08:00–09:20');
   });
 
-  it('includes every class that starts at the same time', async () => {
+  test('includes every class that starts at the same time', async () => {
     const app = await openStudentApp('home', {now: '2027-04-02T12:00:00Z'});
 
     await app.expectSection(
@@ -19,13 +19,13 @@ describe('the next class', () => {
     );
   });
 
-  it("is absent after the semester's last class", async () => {
+  test("is absent after the semester's last class", async () => {
     const app = await openStudentApp('home', {now: '2027-05-31T10:00:00Z'});
 
     await app.expectSection('Next class', 'No upcoming classes');
   });
 
-  it('opens the schedule on its own day', async () => {
+  test('opens the schedule on its own day', async () => {
     const app = await openStudentApp('home', {now: FRIDAY_EVENING});
 
     await app.tap(/Distributed Systems/);

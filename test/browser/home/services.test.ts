@@ -1,7 +1,7 @@
 import {openStudentApp} from '../academics/openStudentApp';
 
 describe('Services', () => {
-  it('opens the screen of each service', async () => {
+  test('opens the screen of each service', async () => {
     const app = await openStudentApp('services');
 
     for (const title of ['Academic', 'Schedule', 'Records', 'Courts']) {
@@ -11,7 +11,7 @@ describe('Services', () => {
     }
   });
 
-  it("lists the portal before the university's other links", async () => {
+  test("lists the portal before the university's other links", async () => {
     const app = await openStudentApp('services');
     await app.campus.addLink({
       label: 'Library',

@@ -1,14 +1,14 @@
 import {openStudentApp} from '../academics/openStudentApp';
 
 describe('Home', () => {
-  it('greets the student by name, with the photo', async () => {
+  test('greets the student by name, with the photo', async () => {
     const app = await openStudentApp('home');
 
     await app.expectText('Good morning,', 'Maya Okafor');
     await app.getByRole('img', 'Photo of Maya Okafor').waitFor();
   });
 
-  it('shows 50% on 1 April for a semester from 1 February to 31 May', async () => {
+  test('shows 50% on 1 April for a semester from 1 February to 31 May', async () => {
     const app = await openStudentApp('home');
 
     const progressBar = app.getByRole('progressbar', 'Semester progress');
@@ -16,7 +16,7 @@ describe('Home', () => {
     await app.expectText('50%', 'Week 9 of 18', '60 days left');
   });
 
-  it.each([
+  test.each([
     ['before the next one', '2027-01-20T12:00:00Z'],
     ['after the last one', '2027-07-01T12:00:00Z'],
   ])('shows the GPA and credits between semesters, %s', async (_, now) => {
@@ -26,7 +26,7 @@ describe('Home', () => {
     await app.expectFigures('GPA: 3.50', 'Credits earned: 93');
   });
 
-  it('shows a new ticket after a refresh', async () => {
+  test('shows a new ticket after a refresh', async () => {
     const app = await openStudentApp('home');
     await app.expectText('No upcoming tickets');
     await app.campus.addTicket(app.student, await app.campus.addEvent());
@@ -36,7 +36,7 @@ describe('Home', () => {
     await app.expectSection('Next ticket', 'Graduation Ceremony');
   });
 
-  it('opens the screen behind each card and shortcut', async () => {
+  test('opens the screen behind each card and shortcut', async () => {
     const app = await openStudentApp('home');
 
     for (const [controlName, title] of [
@@ -50,7 +50,7 @@ describe('Home', () => {
     }
   });
 
-  it('opens Profile from the photo', async () => {
+  test('opens Profile from the photo', async () => {
     const app = await openStudentApp('home');
 
     await app.tap('Your profile');
@@ -58,7 +58,7 @@ describe('Home', () => {
     await app.expectText('Sign out');
   });
 
-  it('opens the portal in the browser', async () => {
+  test('opens the portal in the browser', async () => {
     const app = await openStudentApp('home');
 
     await app.tap('Portal');
@@ -70,7 +70,7 @@ describe('Home', () => {
 });
 
 describe('as time passes', () => {
-  it('counts down to the next class', async () => {
+  test('counts down to the next class', async () => {
     const app = await openStudentApp('home');
     await app.expectSection('Next class', 'in 25 min', 'Hopper 201');
 
@@ -79,7 +79,7 @@ describe('as time passes', () => {
     await app.expectSection('Next class', 'in 15 min');
   });
 
-  it('moves on when the next class starts', async () => {
+  test('shows the following class once the next one starts', async () => {
     const app = await openStudentApp('home');
 
     await app.advanceMinutes(25);
@@ -88,7 +88,7 @@ describe('as time passes', () => {
     await app.expectSection('Next class', 'Interaction Design');
   });
 
-  it('ends the semester at campus midnight', async () => {
+  test('ends the semester at campus midnight', async () => {
     const app = await openStudentApp('home', {now: '2027-05-31T23:55:00Z'});
     await app.expectText('100%', 'Last day');
 
@@ -97,7 +97,7 @@ describe('as time passes', () => {
     await app.expectText('Between semesters', 'Tuesday 1 June');
   });
 
-  it('catches up when the app wakes', async () => {
+  test('updates when the app resumes', async () => {
     const app = await openStudentApp('home');
 
     await app.setForeground(false);
@@ -119,7 +119,7 @@ describe("after the phone's clock is set back a day", () => {
     return app;
   };
 
-  it('refetches when the app resumes', async () => {
+  test('refetches when the app resumes', async () => {
     const app = await openLoadedHome();
 
     await app.setForeground(false);
@@ -129,7 +129,7 @@ describe("after the phone's clock is set back a day", () => {
     await app.expectText('Graduation Ceremony', 'Thursday 1 April');
   });
 
-  it('refetches when the network returns', async () => {
+  test('refetches when the network returns', async () => {
     const app = await openLoadedHome();
 
     await app.setOnline(false);
@@ -139,7 +139,7 @@ describe("after the phone's clock is set back a day", () => {
     await app.expectText('Graduation Ceremony');
   });
 
-  it('refetches when a screen gains focus', async () => {
+  test('refetches when a screen gains focus', async () => {
     const app = await openLoadedHome();
 
     await app.shiftWallClock(-DAY_MS);

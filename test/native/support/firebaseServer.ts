@@ -52,8 +52,8 @@ export const mockFirebaseServer = () => {
   };
 
   jest.spyOn(global, 'fetch').mockImplementation((url, options) => {
-    const [address] = url.split('?');
-    const endpointName = address.split(/[/:]/).at(-1);
+    const [urlWithoutQuery] = url.split('?');
+    const endpointName = urlWithoutQuery.split(/[/:]/).at(-1);
     return endpoints[endpointName](url, options);
   });
 

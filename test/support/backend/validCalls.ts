@@ -65,7 +65,7 @@ export const prepareValidCalls = async (campus: TestCampus) => {
   };
   const getCaller = (name: CallableName) =>
     STAFF_CALLABLE_NAMES.includes(name) ? officer : student;
-  /** Calls as the rightful caller, by default with the valid request. */
+  /** Calls as the authorized caller, by default with the valid request. */
   const call: Call = (name, request = requests[name]) =>
     getCaller(name).call(name, request);
 

@@ -21,7 +21,7 @@ test.each([DAY_MS, -DAY_MS])(
   },
 );
 
-test('ignores a wall clock change while the app is awake', async () => {
+test('ignores a wall clock change while the app is in the foreground', async () => {
   const {clock, serverClock, serverTimeMs} = await createSynchronizedClock();
   clock.wallTimeMs += DAY_MS;
   clock.monotonicTimeMs += 5_000;

@@ -12,7 +12,7 @@ const [occurrence] = listClassesOnDate(
 );
 
 describe('formatClassStatus', () => {
-  it.each([
+  test.each([
     ['2027-03-30', '12:00', 'Thu 1 Apr'],
     ['2027-03-31', '23:59', 'Tomorrow'],
     ['2027-04-01', '06:50', 'in 2 h 10 min'],
@@ -28,7 +28,7 @@ describe('formatClassStatus', () => {
 });
 
 describe('formatWeeklyTime', () => {
-  it.each([
+  test.each([
     [1, 'Mon 09:00–10:20'],
     [7, 'Sun 09:00–10:20'],
   ])('formats weekday %i as "%s"', (weekday, expected) => {
@@ -37,7 +37,7 @@ describe('formatWeeklyTime', () => {
 });
 
 describe('describeClass', () => {
-  it('names the course, type, time and room', () => {
+  test('names the course, type, time and room', () => {
     const course = {code: 'CS 412', title: 'Distributed Systems'};
     expect(describeClass({...occurrence, course})).toBe(
       'CS 412, 09:00, Lecture, Hall 1, Distributed Systems, Thursday 09:00 to 10:20',

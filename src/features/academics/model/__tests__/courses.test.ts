@@ -13,21 +13,21 @@ const listTones = courseCount => {
 };
 
 describe('joinCourses', () => {
-  it('gives eight courses eight colours', () => {
+  test('gives eight courses eight colours', () => {
     expect(new Set(listTones(8)).size).toBe(8);
   });
 
-  it('repeats the colours from the ninth course', () => {
+  test('repeats the colours from the ninth course', () => {
     expect(listTones(12).slice(8)).toEqual(listTones(4));
   });
 
-  it('keeps a course with no class times, in gray', () => {
+  test('keeps a course with no class times, in gray', () => {
     expect(joinCourses([createCourse('thesis')], [])).toMatchObject([
       {id: 'thesis', tone: 'gray', sessions: []},
     ]);
   });
 
-  it("orders a course's sessions through the week", () => {
+  test("orders a course's sessions through the week", () => {
     const mondayMorning = createSession(1, '09:00', '10:00');
     const mondayEvening = createSession(1, '18:00', '19:00');
     const friday = createSession(5, '08:00', '09:00');

@@ -1,6 +1,6 @@
 import {formatGpa} from '../formatGpa';
 
-it.each([
+test.each([
   [3.5, '3.50'],
   [3.667, '3.67'],
   [3.425, '3.43'],

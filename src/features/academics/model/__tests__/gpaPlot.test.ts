@@ -14,7 +14,7 @@ const layOutGpas = gpas =>
   );
 
 describe('listTermGpas', () => {
-  it('lists the terms that have a GPA, oldest first', () => {
+  test('lists the terms that have a GPA, oldest first', () => {
     const records = [
       {semesterName: 'Third', termGpa: 3.5},
       {semesterName: 'Second', termGpa: null},
@@ -28,7 +28,7 @@ describe('listTermGpas', () => {
 });
 
 describe('layOutGpaPlot', () => {
-  it('spaces the terms evenly, with a higher GPA nearer the top', () => {
+  test('spaces the terms evenly, with a higher GPA nearer the top', () => {
     expect(layOutGpas([3, 3.5, 4]).points).toEqual([
       {x: 10, y: 110},
       {x: 110, y: 60},
@@ -36,7 +36,7 @@ describe('layOutGpaPlot', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [
       [4, 4],
       ['4.0', '3.5', '3.0'],
@@ -53,7 +53,7 @@ describe('layOutGpaPlot', () => {
     expect(layOutGpas(gpas).ticks.map(({label}) => label)).toEqual(expected);
   });
 
-  it('keeps every point inside the box', () => {
+  test('keeps every point inside the box', () => {
     const gpaArbitrary = fc.double({min: 0, max: 4, noNaN: true});
     const isInside = ({x, y}) => x > 0 && x < WIDTH && y > 0 && y < HEIGHT;
     fc.assert(

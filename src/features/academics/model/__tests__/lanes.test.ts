@@ -13,15 +13,15 @@ const intervalArbitrary = fc
   .map(([start, length]) => ({start, end: start + length}));
 
 describe('assignLanes', () => {
-  it('puts equal intervals side by side', () => {
+  test('puts equal intervals side by side', () => {
     expect(describeLanes([9, 10], [9, 10])).toEqual(['1 of 2', '2 of 2']);
   });
 
-  it('keeps consecutive intervals in one lane', () => {
+  test('keeps consecutive intervals in one lane', () => {
     expect(describeLanes([9, 10], [10, 11])).toEqual(['1 of 1', '1 of 1']);
   });
 
-  it('reuses a lane that has become free', () => {
+  test('reuses a lane that has become free', () => {
     expect(describeLanes([9, 13], [10, 11], [11, 12])).toEqual([
       '1 of 2',
       '2 of 2',
@@ -29,11 +29,11 @@ describe('assignLanes', () => {
     ]);
   });
 
-  it('returns to one lane after an overlap', () => {
+  test('returns to one lane after an overlap', () => {
     expect(describeLanes([9, 11], [10, 12], [14, 15])[2]).toBe('1 of 1');
   });
 
-  it('uses as many lanes as the most intervals that coincide', () => {
+  test('uses as many lanes as the most intervals that coincide', () => {
     fc.assert(
       fc.property(fc.array(intervalArbitrary, {minLength: 1}), intervals => {
         const overlapCounts = intervals.map(

@@ -9,7 +9,7 @@ const getElapsedFraction = date =>
   summarizeSemester(SEMESTER, date).elapsedFraction;
 
 describe('summarizeSemester', () => {
-  it.each([
+  test.each([
     ['2027-02-01', 0, ['Week 1 of 18', '119 days left']],
     ['2027-04-01', 59 / 119, ['Week 9 of 18', '60 days left']],
     ['2027-05-30', 118 / 119, ['Week 17 of 18', '1 day left']],
@@ -23,7 +23,7 @@ describe('summarizeSemester', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['2027-01-31', 0, 'Spring 2027 starts in 1 day'],
     ['2027-06-01', 1, 'Spring 2027 ended on 31 May'],
   ])('is between semesters on %s', (today, elapsedFraction, caption) => {
@@ -35,7 +35,7 @@ describe('summarizeSemester', () => {
     });
   });
 
-  it('is complete on the only day of a one-day semester', () => {
+  test('is complete on the only day of a one-day semester', () => {
     const semester = {...SEMESTER, endDate: SEMESTER.startDate};
 
     expect(
@@ -43,13 +43,13 @@ describe('summarizeSemester', () => {
     ).toBe(1);
   });
 
-  it('is between semesters when there is no semester', () => {
+  test('is between semesters when there is no semester', () => {
     expect(summarizeSemester(null, '2027-04-01').title).toBe(
       'Between semesters',
     );
   });
 
-  it('never loses progress from one day to the next', () => {
+  test('never loses progress from one day to the next', () => {
     fc.assert(
       fc.property(dateArbitrary, date => {
         expect(getElapsedFraction(date)).toBeLessThanOrEqual(
@@ -62,7 +62,7 @@ describe('summarizeSemester', () => {
 });
 
 describe('formatSemesterWeek, for a semester that starts on a Wednesday', () => {
-  it.each([
+  test.each([
     ['2027-01-31', 'Between semesters'],
     ['2027-02-01', 'Week 1 of 18'],
     ['2027-02-08', 'Week 2 of 18'],

@@ -12,7 +12,7 @@ const createSpan = (startTime, endTime, minHeight = 0) => ({
 });
 
 describe('createTimeAxis', () => {
-  it('covers the spans in whole hours', () => {
+  test('covers the spans in whole hours', () => {
     const axis = createTimeAxis([
       createSpan('07:15', '08:00'),
       createSpan('09:00', '10:30'),
@@ -20,14 +20,14 @@ describe('createTimeAxis', () => {
     expect(listHours(axis)).toEqual([7, 8, 9, 10]);
   });
 
-  it('stretches until a short span has its minimum height', () => {
+  test('stretches until a short span has its minimum height', () => {
     const axis = createTimeAxis([createSpan('09:00', '09:30', 70)]);
     expect(axis.hourHeight).toBe(140);
   });
 });
 
 describe('findTimeOffset, on an axis from 09:00 to 11:00', () => {
-  it.each([
+  test.each([
     ['08:59', null],
     ['09:00', 0],
     ['10:30', 120],

@@ -24,7 +24,7 @@ const BERLIN_OFFSETS = [
 ];
 
 describe('listClassesOnDate', () => {
-  it.each([
+  test.each([
     ['2027-01-25', 0],
     [SEMESTER.startDate, 1],
     [SEMESTER.endDate, 1],
@@ -35,14 +35,14 @@ describe('listClassesOnDate', () => {
     ).toHaveLength(expectedCount);
   });
 
-  it('finds none without a semester', () => {
+  test('finds none without a semester', () => {
     const timetable = {...createTimetable([MONDAY_CLASS]), semester: null};
     expect(listClassesOnDate(timetable, '2027-03-29')).toEqual([]);
   });
 });
 
 describe('listCurrentClasses', () => {
-  it.each([
+  test.each([
     ['07:59', 0],
     ['08:00', 1],
     ['09:19', 1],
@@ -61,35 +61,35 @@ describe('listNextClasses', () => {
       ({date}) => date,
     );
 
-  it("finds Monday's class on Friday evening", () => {
+  test("finds Monday's class on Friday evening", () => {
     expect(
       listNextDates([MONDAY_CLASS, FRIDAY_CLASS], '2027-04-02T19:00Z'),
     ).toEqual(['2027-04-05']);
   });
 
-  it("finds next week's class once the only one has started", () => {
+  test("finds next week's class once the only one has started", () => {
     expect(listNextDates([MONDAY_CLASS], '2027-03-29T08:00Z')).toEqual([
       '2027-04-05',
     ]);
   });
 
-  it('finds both classes that start together', () => {
+  test('finds both classes that start together', () => {
     expect(
       listNextDates([FRIDAY_CLASS, FRIDAY_CLASS], '2027-04-01T12:00Z'),
     ).toEqual(['2027-04-02', '2027-04-02']);
   });
 
-  it('finds the first class of a semester that is weeks away', () => {
+  test('finds the first class of a semester that is weeks away', () => {
     expect(listNextDates([FRIDAY_CLASS], '2027-01-04T12:00Z')).toEqual([
       '2027-02-05',
     ]);
   });
 
-  it("finds none after the semester's last class", () => {
+  test("finds none after the semester's last class", () => {
     expect(listNextDates([FRIDAY_CLASS], '2027-05-28T16:00Z')).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['Berlin, after the clocks change', BERLIN_OFFSETS, '2027-03-29T06:00Z'],
     ['Kolkata', createFixedOffsets(330), '2027-03-29T02:30Z'],
     ['Auckland', createFixedOffsets(780), '2027-03-28T19:00Z'],
@@ -104,7 +104,7 @@ describe('listNextClasses', () => {
     expect(nextClass.startsAtMs).toBe(Date.parse(expected));
   });
 
-  it('agrees with a search of the whole semester', () => {
+  test('agrees with a search of the whole semester', () => {
     const semesterDates = listDates(SEMESTER.startDate, 120);
     fc.assert(
       fc.property(

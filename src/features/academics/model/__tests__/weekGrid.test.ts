@@ -52,7 +52,7 @@ const assertForAnyWeek = checkFrames =>
   );
 
 describe('layOutWeekGrid', () => {
-  it.each([
+  test.each([
     [3, [1, 2, 3, 4, 5]],
     [6, [1, 2, 3, 4, 5, 6]],
     [7, [1, 2, 3, 4, 5, 7]],
@@ -61,18 +61,18 @@ describe('layOutWeekGrid', () => {
     expect(columns.map(({date}) => getWeekday(date))).toEqual(expected);
   });
 
-  it('doubles the width of a day with two classes at once', () => {
+  test('doubles the width of a day with two classes at once', () => {
     const {columns} = layOutSessions([FRIDAY_CLASS, FRIDAY_CLASS]);
     expect(columns.map(({width}) => width)).toEqual([50, 50, 50, 50, 100]);
   });
 
-  it('does not scroll while the lanes fit', () => {
+  test('does not scroll while the lanes fit', () => {
     expect(layOutSessions([FRIDAY_CLASS, FRIDAY_CLASS]).isScrollable).toBe(
       false,
     );
   });
 
-  it.each([
+  test.each([
     ['three classes at once', [FRIDAY_CLASS, FRIDAY_CLASS, FRIDAY_CLASS], {}],
     ['large text', [FRIDAY_CLASS], {textScale: 2}],
     ['a long word', [{...FRIDAY_CLASS, room: 'Engineering 2'}], {}],
@@ -80,27 +80,27 @@ describe('layOutWeekGrid', () => {
     expect(layOutSessions(sessions, options).isScrollable).toBe(true);
   });
 
-  it('makes a block as tall as its measured text', () => {
+  test('makes a block as tall as its measured text', () => {
     const {columns} = layOutSessions([FRIDAY_CLASS], {
       labelHeights: {'session-0': 220},
     });
     expect(listFrames(columns)[0].height).toBe(220);
   });
 
-  it('draws every class', () => {
+  test('draws every class', () => {
     assertForAnyWeek((frames, sessions) =>
       expect(frames).toHaveLength(sessions.length),
     );
   });
 
-  it('makes every block a whole touch target', () => {
+  test('makes every block a whole touch target', () => {
     assertForAnyWeek(frames => {
       const lengths = frames.flatMap(({width, height}) => [width, height]);
       expect(Math.min(...lengths)).toBeGreaterThanOrEqual(SIZES.touchTarget);
     });
   });
 
-  it('never overlaps two blocks', () => {
+  test('never overlaps two blocks', () => {
     assertForAnyWeek(frames => {
       const overlappingFrames = frames.filter(a =>
         frames.some(b => a !== b && areOverlapping(a, b)),

@@ -6,7 +6,7 @@ import {dateArbitrary, PROPERTY_OPTIONS} from './builders';
 import {countWeeksBetween, formatWeekRange, listWeekDates} from '../weeks';
 
 describe('listWeekDates', () => {
-  it('runs from Monday to Sunday around any date', () => {
+  test('runs from Monday to Sunday around any date', () => {
     fc.assert(
       fc.property(dateArbitrary, date => {
         const dates = listWeekDates(date);
@@ -19,7 +19,7 @@ describe('listWeekDates', () => {
 });
 
 describe('countWeeksBetween', () => {
-  it.each([
+  test.each([
     ['2027-03-29', '2027-04-04', 0],
     ['2027-04-04', '2027-04-05', 1],
     ['2027-01-04', '2026-12-31', -1],
@@ -29,7 +29,7 @@ describe('countWeeksBetween', () => {
 });
 
 describe('formatWeekRange', () => {
-  it.each([
+  test.each([
     ['2027-04-07', '5 – 11 Apr'],
     ['2027-04-01', '29 Mar – 4 Apr'],
     ['2027-01-01', '28 Dec – 3 Jan'],

@@ -17,13 +17,11 @@ test('any other error loses its message', () => {
   });
 });
 
-test('only a missing connection or a busy server can be retried', () => {
-  expect(isRetryable({result: 'noConnection'})).toBe(true);
-  expect(isRetryable({result: 'refused', reason: REFUSALS.serverBusy})).toBe(
-    true,
-  );
-  expect(isRetryable({result: 'refused', reason: REFUSALS.scanUndone})).toBe(
-    false,
-  );
-  expect(isRetryable(buildDenial())).toBe(false);
+test.each([
+  ['a missing connection', true, {result: 'noConnection'}],
+  ['a busy server', true, {result: 'refused', reason: REFUSALS.serverBusy}],
+  ['another refusal', false, {result: 'refused', reason: REFUSALS.scanUndone}],
+  ['a denial', false, buildDenial()],
+])('for %s, isRetryable is %s', (_description, expected, outcome) => {
+  expect(isRetryable(outcome)).toBe(expected);
 });

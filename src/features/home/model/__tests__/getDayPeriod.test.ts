@@ -1,6 +1,6 @@
 import {getDayPeriod} from '../getDayPeriod';
 
-it.each([
+test.each([
   ['00:00', 'evening'],
   ['04:59', 'evening'],
   ['05:00', 'morning'],

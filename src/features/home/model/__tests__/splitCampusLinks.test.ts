@@ -7,8 +7,8 @@ const LIBRARY_LINK = {
   url: 'https://library.example.edu',
 };
 
-it.each([
-  ['address', {id: 'portal', label: 'MyCampus', url: PUBLIC_PORTAL_URL}],
+test.each([
+  ['URL', {id: 'portal', label: 'MyCampus', url: PUBLIC_PORTAL_URL}],
   [
     'label',
     {id: 'portal', label: 'Student Portal', url: 'https://my.example.edu'},
@@ -19,7 +19,7 @@ it.each([
   ).toEqual({portalLink, otherLinks: [LIBRARY_LINK]});
 });
 
-it('uses the public portal when none is imported', () => {
+test('uses the public portal when none is imported', () => {
   expect(splitCampusLinks([LIBRARY_LINK], PUBLIC_PORTAL_URL)).toMatchObject({
     portalLink: {label: 'Portal', url: PUBLIC_PORTAL_URL},
     otherLinks: [LIBRARY_LINK],
