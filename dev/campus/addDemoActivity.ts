@@ -15,9 +15,13 @@ import {OTHER_STUDENTS, PEOPLE} from './data/people';
 /** Only signs tokens that this module scans at once. */
 const SIGNING_SECRET = randomUUID();
 
+interface DemoContext extends AdminContext {
+  nowMs: number;
+}
+
 /** Returns a function that runs a real handler as `person` at `nowMs`. */
 const createCaller =
-  ({store, timeZone}: AdminContext, person: {id: string}, nowMs = Date.now()) =>
+  ({store, timeZone, nowMs}: DemoContext, person: {id: string}) =>
   <Name extends CallableName>(name: Name, request: RequestOf<Name>) =>
     HANDLERS[name](
       {
@@ -33,34 +37,39 @@ const createCaller =
       request,
     );
 
-const getPastTimeMs = (minutesAgo: number) =>
-  subMinutes(Date.now(), minutesAgo).getTime();
+const getPastContext = (context: DemoContext, minutesAgo: number) => ({
+  ...context,
+  nowMs: subMinutes(context.nowMs, minutesAgo).getTime(),
+});
 
 const addScan = (
-  context: AdminContext,
+  context: DemoContext,
   subject: Subject,
   minutesAgo: number,
 ) => {
-  const nowMs = getPastTimeMs(minutesAgo);
-  const {token} = signToken(subject, nowMs, SIGNING_SECRET);
-  const call = createCaller(context, PEOPLE.officer, nowMs);
+  const pastContext = getPastContext(context, minutesAgo);
+  const {token} = signToken(subject, pastContext.nowMs, SIGNING_SECRET);
+  const call = createCaller(pastContext, PEOPLE.officer);
   return call('verifyScan', {token, gateId: 'gate-1'});
 };
 
 const addPass = async (
-  context: AdminContext,
+  context: DemoContext,
   eventId: string,
   label: string,
   minutesAgo: number,
 ) => {
-  const call = createCaller(context, PEOPLE.student, getPastTimeMs(minutesAgo));
+  const call = createCaller(
+    getPastContext(context, minutesAgo),
+    PEOPLE.student,
+  );
   const ticketId = toTicketId({eventId, ownerId: PEOPLE.student.id});
   const {pass} = await call('createGuestPass', {ticketId, label});
   return pass.id;
 };
 
 /** Leaves a pass in every state, and room for another on both tickets. */
-const addPasses = async (context: AdminContext) => {
+const addPasses = async (context: DemoContext) => {
   await addPass(context, EVENT_IDS.ahead, 'Grandma Ada', 300);
   const checkedInPassId = await addPass(
     context,
@@ -81,7 +90,7 @@ const addPasses = async (context: AdminContext) => {
   );
 };
 
-const addScans = async (context: AdminContext) => {
+const addScans = async (context: DemoContext) => {
   const ticketId = toTicketId({
     eventId: EVENT_IDS.underWay,
     ownerId: PEOPLE.classmate.id,
@@ -98,7 +107,7 @@ const addScans = async (context: AdminContext) => {
   }
 };
 
-const addBooking = (context: AdminContext) =>
+const addBooking = (context: DemoContext) =>
   createCaller(context, PEOPLE.student)('bookSlot', {
     courtId: 'tennis',
     date: toCampusDate(addDays(Date.now(), 2).getTime(), context.timeZone),
@@ -106,7 +115,7 @@ const addBooking = (context: AdminContext) =>
   });
 
 /** Adds guest passes, scans and a booking, unless the campus already has a pass. */
-export const addDemoActivity = async (context: AdminContext): Promise<void> => {
+export const addDemoActivity = async (context: DemoContext): Promise<void> => {
   const passes = await context.store.guestPasses.limit(1).get();
   if (passes.empty) {
     await addPasses(context);

@@ -26,6 +26,19 @@ const setDemoPasswords = async ({auth}: AdminContext) => {
   );
 };
 
+/** Writes the demo university to `context`, dated from `nowMs`. */
+export const writeDemoCampus = async (
+  context: AdminContext,
+  nowMs: number,
+): Promise<void> => {
+  await runWithDirectory(await createDemoFiles(nowMs), directory =>
+    importDirectory(context, directory),
+  );
+  await setDemoPasswords(context);
+  await setSuspension(context, DEMO_LOGINS.suspendedStudent.email, true);
+  await addDemoActivity({...context, nowMs});
+};
+
 /** Loads the demo university into the emulators. A second call only updates its dates. */
 export const loadDemoCampus = async ({
   projectId,
@@ -39,13 +52,7 @@ export const loadDemoCampus = async ({
     );
   }
 
-  const files = await createDemoFiles(Date.now());
-  await runOnProject(projectId, async context => {
-    await runWithDirectory(files, directory =>
-      importDirectory(context, directory),
-    );
-    await setDemoPasswords(context);
-    await setSuspension(context, DEMO_LOGINS.suspendedStudent.email, true);
-    await addDemoActivity(context);
-  });
+  await runOnProject(projectId, context =>
+    writeDemoCampus(context, Date.now()),
+  );
 };

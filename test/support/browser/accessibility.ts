@@ -3,8 +3,10 @@ import type {Page} from 'playwright-core';
 
 /** Resolves with one line for each serious or critical axe violation. */
 export const findAxeViolations = async (page: Page): Promise<string[]> => {
-  // `evaluate` is exempt from the page's content security policy.
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    // `evaluate` is exempt from the page's content security policy.
+    await page.evaluate(axe.source);
+  }
   const {violations} = await page.evaluate<axe.AxeResults>(
     `axe.run({iframes: false, resultTypes: ['violations']})`,
   );

@@ -1,3 +1,3 @@
-export {openPage} from './openPage';
+export {openPage, type TestPage} from './openPage';
 export {openPhone, type Phone, type PhoneOptions} from './openPhone';
 export {waitFor} from './waitFor';

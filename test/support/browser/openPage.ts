@@ -5,7 +5,6 @@ import {createPage} from './chromium';
 import {decodeQrCode} from './qrCodes';
 import {createScreen} from './screen';
 import {waitFor} from './waitFor';
-import {resolveProjectPath} from '../../../dev/paths';
 
 export interface PageOptions {
   viewport?: ViewportSize;
@@ -49,12 +48,10 @@ export const createTestPage = async (options: PageOptions) => {
     readQrCode: () =>
       waitFor(async () => decodeQrCode(await page.screenshot())),
     findAxeViolations: () => findAxeViolations(page),
-    saveScreenshot: (name: string) =>
-      page.screenshot({
-        path: resolveProjectPath('.cache/screenshots', `${name}.png`),
-      }),
   };
 };
+
+export type TestPage = Awaited<ReturnType<typeof createTestPage>>;
 
 /** Opens `url`, such as a pass link, in a browser that never signed in. */
 export const openPage = async (url: string, options: PageOptions = {}) => {

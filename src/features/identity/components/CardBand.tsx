@@ -60,7 +60,6 @@ export const CardBand = ({user}: CardBandProps) => {
         </AppText>
       </View>
       <View>
-        {' '}
         {user.isCardActive ? (
           <BrandMark size={32} color={FIXED_COLORS.white} />
         ) : (

@@ -1,0 +1,7 @@
+const SMALL_VIEWPORT = {width: 320, height: 568};
+
+export const DEVICES = {
+  '320x568': {viewport: SMALL_VIEWPORT},
+  '412x915': {viewport: {width: 412, height: 915}},
+  '320x568-text200': {viewport: SMALL_VIEWPORT, textScale: 2},
+};

@@ -1,0 +1,56 @@
+import {scrollToEnd, timeOutPendingCalls, waitForSkeleton} from './steps';
+import {openPhone, type Phone} from '../../support/browser';
+import type {Tour} from '../runTour';
+
+/** Makes the connectivity stand-in throw when a screen reads it. */
+const injectRenderError = ({page}: Phone) =>
+  page.evaluate(() => {
+    // React logs the error that its boundary catches.
+    console.error = console.debug;
+    Object.defineProperty(window.device.getState(), 'isOnline', {
+      get() {
+        throw new Error('Injected render error');
+      },
+    });
+  });
+
+export const tourSignIn: Tour = async ({
+  campus,
+  phoneOptions,
+  captureState,
+}) => {
+  const student = await campus.addStudent();
+  const phone = await openPhone(phoneOptions);
+  await captureState(phone, 'sign-in', 'Continue as guest');
+  await phone.tap('Sign in');
+  await captureState(phone, 'sign-in-invalid', 'Enter your password');
+  await phone.fill('University email', student.email);
+  await phone.fill('Password', 'wrong password');
+  await phone.tap('Sign in');
+  await captureState(phone, 'sign-in-refused', 'Wrong email or password');
+
+  await phone.tap('Set or reset password');
+  await captureState(phone, 'reset-password', 'Send link');
+  await phone.tap('Send link');
+  await captureState(phone, 'reset-password-sent', 'Check your inbox');
+  await phone.tap('Back to sign-in');
+
+  await phone.tap('Continue as guest');
+  await captureState(phone, 'guest-home', 'Campus links');
+  await scrollToEnd(phone);
+  await captureState(phone, 'guest-home-end');
+  await phone.tap('Sign in');
+
+  await phone.holdNextReply('getProfile');
+  await phone.signIn(student);
+  await waitForSkeleton(phone);
+  await captureState(phone, 'profile-loading');
+  await timeOutPendingCalls(phone);
+  await captureState(phone, 'profile-error', "Couldn't load your profile");
+
+  await phone.tap('Try again');
+  await phone.expectText('No upcoming tickets');
+  await injectRenderError(phone);
+  await phone.openDeepLink('lanyard://services');
+  await captureState(phone, 'recovery', 'Something went wrong');
+};
