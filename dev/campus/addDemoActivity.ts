@@ -110,7 +110,7 @@ const addScans = async (context: DemoContext) => {
 const addBooking = (context: DemoContext) =>
   createCaller(context, PEOPLE.student)('bookSlot', {
     courtId: 'tennis',
-    date: toCampusDate(addDays(Date.now(), 2).getTime(), context.timeZone),
+    date: toCampusDate(addDays(context.nowMs, 2).getTime(), context.timeZone),
     startHour: 17,
   });
 
