@@ -78,6 +78,10 @@ h2 {
   padding: 16px 16px 0;
 }
 
+.event h2 {
+  font-size: clamp(1rem, 6vw, 1.5rem);
+}
+
 .date-block {
   flex: none;
   min-width: 56px;
@@ -213,4 +217,34 @@ h2 {
 
 .details dd {
   font-weight: 600;
+}
+
+/* With enlarged text, the code or the status comes before the event's title. */
+@media (max-width: 19rem) {
+  body,
+  .hint {
+    font-size: 1rem;
+  }
+
+  h2 {
+    font-size: 1.25rem;
+  }
+
+  .stub {
+    display: flex;
+    flex-direction: column;
+  }
+
+  .event,
+  .details {
+    order: 1;
+  }
+
+  .event {
+    padding: 0 16px 20px;
+  }
+
+  .date-block {
+    display: none;
+  }
 }

@@ -12,19 +12,19 @@ import {
 } from '@/shared/design-system';
 import type {User} from '@contract';
 
-import {useCardLayout} from '../hooks/useCardLayout';
+import type {CardLayout} from '../hooks/useCardLayout';
 
 const RING_RADII = [44, 84, 124];
 const CARD_NAMES = {student: 'Student card', staff: 'Staff card'};
 
 interface CardBandProps {
   user: User;
+  layout: CardLayout;
 }
 
-export const CardBand = ({user}: CardBandProps) => {
+export const CardBand = ({user, layout: {padding}}: CardBandProps) => {
   const {campus} = useServices();
   const {colors} = useTheme();
-  const {padding} = useCardLayout();
   const backgroundColor = user.isCardActive
     ? colors.brandSurface
     : FIXED_COLORS.denied;

@@ -2,35 +2,29 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, Portrait, SPACE} from '@/shared/design-system';
+import {isLongHeading} from '@/shared/lib/isLongHeading';
 import type {User} from '@contract';
 
-import {useCardLayout} from '../hooks/useCardLayout';
-
-/** A longer name is set smaller, so that it does not push the code off screen. */
-const LONG_NAME_LENGTH = 28;
-const COMPACT_PORTRAIT_WIDTH = 72;
+import type {CardLayout} from '../hooks/useCardLayout';
 
 interface CardHolderProps {
   user: User;
-  isCompact: boolean;
+  layout: CardLayout;
   children: ReactNode;
 }
 
-export const CardHolder = ({user, isCompact, children}: CardHolderProps) => {
-  const {portraitWidth, nameVariant} = useCardLayout();
-  const hasLongName = user.fullName.length > LONG_NAME_LENGTH;
+export const CardHolder = ({user, layout, children}: CardHolderProps) => {
+  const {codePosition, portraitWidth, nameVariant} = layout;
+  // Below the code there is room to give the name the card's whole width.
+  const isStacked = codePosition === 'first';
 
   return (
-    <View style={styles.holder}>
-      <Portrait
-        person={user}
-        shape="card"
-        width={isCompact ? COMPACT_PORTRAIT_WIDTH : portraitWidth}
-      />
-      <View style={styles.details}>
+    <View style={[styles.holder, !isStacked && styles.inlineHolder]}>
+      <Portrait person={user} shape="card" width={portraitWidth} />
+      <View style={!isStacked && styles.inlineDetails}>
         <View>
           <AppText
-            variant={hasLongName ? 'bodySmall' : nameVariant}
+            variant={isLongHeading(user.fullName) ? 'bodySmall' : nameVariant}
             weight="bold"
             maxFontSizeMultiplier={1.3}>
             {user.fullName}
@@ -51,11 +45,7 @@ export const CardHolder = ({user, isCompact, children}: CardHolderProps) => {
 };
 
 const styles = StyleSheet.create({
-  holder: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACE.md,
-    paddingVertical: SPACE.xs,
-  },
-  details: {flex: 1, gap: SPACE.sm},
+  holder: {gap: SPACE.md},
+  inlineHolder: {alignItems: 'center', flexDirection: 'row'},
+  inlineDetails: {flex: 1, gap: SPACE.sm},
 });

@@ -25,6 +25,7 @@ export const CountdownLabel = ({
       variant="bodySmall"
       color="secondary"
       isTabular
+      maxFontSizeMultiplier={1.7}
       style={styles.label}>
       {remainingSeconds > 0
         ? `${PREFIXES[target]} ${remainingSeconds} s`

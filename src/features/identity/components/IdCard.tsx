@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Card, CORNERS, Divider, SPACE} from '@/shared/design-system';
+import {Card, CORNERS, SPACE} from '@/shared/design-system';
 import {useProfile} from '@/shared/hooks';
 
 import {CardBand} from './CardBand';
@@ -17,22 +17,27 @@ interface IdCardProps {
 /** The signed-in student's or staff member's card. */
 export const IdCard = ({isCompact = false, onPress}: IdCardProps) => {
   const {user} = useProfile();
-  const {padding, hasNumbersBelowCode} = useCardLayout();
+  const layout = useCardLayout(isCompact);
+  const {codePosition, padding} = layout;
+  const code = (
+    <RotatingCode
+      subjectType="user"
+      subjectId={user.id}
+      isCompact={isCompact}
+    />
+  );
+  const numbers = <CardNumbers user={user} />;
 
   return (
     <Card hasPadding={false} onPress={onPress} style={styles.card}>
-      <CardBand user={user} />
+      <CardBand user={user} layout={layout} />
       <View style={[styles.body, {gap: padding, paddingVertical: padding}]}>
-        <CardHolder user={user} isCompact={isCompact}>
-          {!hasNumbersBelowCode && <CardNumbers user={user} />}
+        {codePosition === 'first' && code}
+        <CardHolder user={user} layout={layout}>
+          {codePosition === 'last' && numbers}
         </CardHolder>
-        <Divider />
-        <RotatingCode
-          subjectType="user"
-          subjectId={user.id}
-          isCompact={isCompact}
-        />
-        {hasNumbersBelowCode && <CardNumbers user={user} />}
+        {codePosition !== 'first' && code}
+        {codePosition !== 'last' && numbers}
       </View>
     </Card>
   );

@@ -14,7 +14,6 @@ const LABELS = {
   ticket: 'Ticket QR code',
   guest_pass: 'Guest pass QR code',
 };
-const COMPACT_SIZE = 180;
 
 interface RotatingCodeProps extends Subject {
   /** Smaller and at normal brightness, for a screen that stays open for hours. */
@@ -28,14 +27,13 @@ export const RotatingCode = ({
   isCompact = false,
 }: RotatingCodeProps) => {
   const {colors} = useTheme();
-  const {codeSize} = useCardLayout();
+  const {codeSize: size, padding} = useCardLayout(isCompact);
   const state = useRotatingToken({subjectType, subjectId});
-  const size = isCompact ? COMPACT_SIZE : codeSize;
   const isLoading = state.status === 'loading';
   useRaisedBrightness(!isCompact);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, {gap: padding / 2}]}>
       {state.token ? (
         <QrCode token={state.token} label={LABELS[subjectType]} size={size} />
       ) : (
@@ -60,7 +58,7 @@ export const RotatingCode = ({
 };
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', gap: SPACE.xs},
+  container: {alignItems: 'center'},
   placeholder: {
     alignItems: 'center',
     borderRadius: CORNERS.inner,

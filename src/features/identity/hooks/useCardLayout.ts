@@ -2,43 +2,52 @@ import {useWindowDimensions} from 'react-native';
 
 import {SPACE, type TextVariant} from '@/shared/design-system';
 
-interface CardLayout {
+export interface CardLayout {
   /** A multiple of the code's 45 modules, so that each has a whole size. */
   codeSize: number;
+  /** The code's position among the holder and the card's numbers. */
+  codePosition: 'first' | 'middle' | 'last';
   portraitWidth: number;
   padding: number;
   nameVariant: TextVariant;
-  hasNumbersBelowCode: boolean;
 }
 
-const MEDIUM_LAYOUT: CardLayout = {
-  codeSize: 225,
-  portraitWidth: 84,
-  padding: SPACE.sm,
-  nameVariant: 'heading3',
-  hasNumbersBelowCode: false,
-};
-const SHORT_LAYOUT: CardLayout = {
-  ...MEDIUM_LAYOUT,
-  portraitWidth: 72,
-  hasNumbersBelowCode: true,
-};
 const TALL_LAYOUT: CardLayout = {
   codeSize: 270,
+  codePosition: 'last',
   portraitWidth: 120,
   padding: SPACE.lg,
   nameVariant: 'heading2',
-  hasNumbersBelowCode: false,
 };
+const MEDIUM_LAYOUT: CardLayout = {
+  codeSize: 225,
+  codePosition: 'last',
+  portraitWidth: 84,
+  padding: SPACE.md,
+  nameVariant: 'heading3',
+};
+const SHORT_LAYOUT: CardLayout = {
+  ...MEDIUM_LAYOUT,
+  codePosition: 'middle',
+  portraitWidth: 60,
+  padding: SPACE.sm,
+};
+const LARGE_TEXT_LAYOUT: CardLayout = {...MEDIUM_LAYOUT, codePosition: 'first'};
+const COMPACT_SIZES = {codeSize: 180, portraitWidth: 60, padding: SPACE.sm};
 
-const MEDIUM_SCREEN_MIN_HEIGHT = 640;
-const TALL_SCREEN_MIN_HEIGHT = 830;
+/** Heights are in points at the default text size. */
+const BREAKPOINTS = [
+  {minHeight: 830, layout: TALL_LAYOUT},
+  {minHeight: 640, layout: MEDIUM_LAYOUT},
+  {minHeight: 568, layout: SHORT_LAYOUT},
+];
 
-/** Sizes the ID card so that its code shows without scrolling. */
-export const useCardLayout = (): CardLayout => {
-  const {height} = useWindowDimensions();
-  if (height >= TALL_SCREEN_MIN_HEIGHT) {
-    return TALL_LAYOUT;
-  }
-  return height >= MEDIUM_SCREEN_MIN_HEIGHT ? MEDIUM_LAYOUT : SHORT_LAYOUT;
+/** Arranges the ID card so that its code shows without scrolling. */
+export const useCardLayout = (isCompact: boolean): CardLayout => {
+  const {height, fontScale} = useWindowDimensions();
+  const scaledHeight = height / Math.max(fontScale, 1);
+  const layout =
+    BREAKPOINTS.find(({minHeight}) => scaledHeight >= minHeight)?.layout ??
+    LARGE_TEXT_LAYOUT;
+  return isCompact ? {...layout, ...COMPACT_SIZES} : layout;
 };
