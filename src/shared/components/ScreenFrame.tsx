@@ -44,6 +44,7 @@ export const ScreenFrame = ({
     paddingBottom: (hasTabBar ? 0 : insets.bottom) + SPACE.md,
   };
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const handleRefresh = async () => {
     setIsRefreshing(true);
@@ -61,6 +62,7 @@ export const ScreenFrame = ({
       <ScreenHeader
         title={title}
         hasBackButton={hasBackButton}
+        hasDivider={isScrolled}
         status={query && <LastUpdated query={query} />}>
         {onRefresh && (
           <IconButton
@@ -69,6 +71,7 @@ export const ScreenFrame = ({
             color="secondary"
             isLoading={isRefreshing}
             onPress={handleRefresh}
+            style={!headerAction && styles.lastAction}
           />
         )}
         {headerAction}
@@ -76,6 +79,7 @@ export const ScreenFrame = ({
       {children({
         contentContainerStyle: [styles.content, !footer && bottomPadding],
         keyboardShouldPersistTaps: 'handled',
+        onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
         refreshControl: onRefresh && (
           <RefreshControl
             refreshing={isRefreshing}
@@ -103,6 +107,8 @@ export const ScreenFrame = ({
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
+  // Aligns the icon, not its touch target, with the page margin.
+  lastAction: {marginRight: -SPACE.md},
   content: {flexGrow: 1, paddingBottom: SPACE.lg, paddingHorizontal: SPACE.lg},
   footer: {
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -1,12 +1,14 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, IconButton, SPACE} from '../design-system';
+import {AppText, IconButton, SPACE, useTheme} from '../design-system';
 import {useAppNavigation} from '../navigation';
 
 interface ScreenHeaderProps {
   title: ReactNode;
   hasBackButton: boolean;
+  /** Marks the edge that scrolled content disappears under. */
+  hasDivider: boolean;
   status?: ReactNode;
   children?: ReactNode;
 }
@@ -14,13 +16,16 @@ interface ScreenHeaderProps {
 export const ScreenHeader = ({
   title,
   hasBackButton,
+  hasDivider,
   status,
   children,
 }: ScreenHeaderProps) => {
   const navigation = useAppNavigation();
+  const {colors} = useTheme();
+  const borderColor = hasDivider ? colors.line : colors.page;
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, {borderColor}]}>
       <View style={styles.bar}>
         {hasBackButton && (
           <IconButton
@@ -50,7 +55,11 @@ export const ScreenHeader = ({
 };
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs},
+  header: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+  },
   bar: {alignItems: 'center', flexDirection: 'row', minHeight: 44},
   back: {marginLeft: -SPACE.md},
   title: {flex: 1},

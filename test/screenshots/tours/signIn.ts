@@ -8,6 +8,7 @@ const injectRenderError = ({page}: Phone) =>
     // React logs the error that its boundary catches.
     console.error = console.debug;
     Object.defineProperty(window.device.getState(), 'isOnline', {
+      enumerable: false,
       get() {
         throw new Error('Injected render error');
       },

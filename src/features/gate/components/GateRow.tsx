@@ -15,7 +15,7 @@ export const GateRow = () => {
       <Row
         title={gate?.name ?? 'Choose a gate'}
         subtitle={warning ?? hint}
-        icon={warning ? 'warning' : 'location'}
+        icon={warning ? 'warning-outline' : 'location-outline'}
         tone={warning ? 'amber' : 'blue'}
         onPress={() => setIsChoosing(true)}
       />

@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText, Card, CORNERS, Portrait, SPACE} from '@/shared/design-system';
 import {getPersonNumber} from '@/shared/lib/getPersonNumber';
+import {isLongHeading} from '@/shared/lib/isLongHeading';
 import type {PersonCard} from '@contract';
 
 import {LargeWarning} from './LargeWarning';
@@ -12,7 +13,6 @@ const STACKED_MIN_HEIGHT = 780;
 /** The portrait's width, as a fraction of the screen's height or width. */
 const STACKED_HEIGHT_FRACTION = 0.25;
 const INLINE_WIDTH_FRACTION = 0.38;
-const LONG_NAME_LENGTH = 28;
 
 interface HolderCardProps {
   card: PersonCard;
@@ -30,6 +30,14 @@ export const HolderCard = ({card, isCompact = false}: HolderCardProps) => {
   const nameVariant = isStacked ? 'heading1' : 'heading2';
   const personNumber = getPersonNumber(card).value;
   const textProps = {isCentered: isStacked, maxFontSizeMultiplier: 1.3};
+  const isLongName = isLongHeading(card.fullName);
+  // Beside the photo, a long name would break in the middle of its words.
+  const isNameBelow = isLongName && !isStacked;
+  const name = (
+    <AppText {...textProps} variant={isLongName ? 'heading3' : nameVariant}>
+      {card.fullName}
+    </AppText>
+  );
 
   return (
     <Card style={styles.card}>
@@ -49,14 +57,7 @@ export const HolderCard = ({card, isCompact = false}: HolderCardProps) => {
           onLoadError={() => setHasPhotoFailed(true)}
         />
         <View style={isStacked ? styles.stackedDetails : styles.inlineDetails}>
-          <AppText
-            {...textProps}
-            variant={
-              card.fullName.length > LONG_NAME_LENGTH ? 'body' : nameVariant
-            }
-            weight="bold">
-            {card.fullName}
-          </AppText>
+          {!isNameBelow && name}
           {personNumber !== null && (
             <AppText {...textProps} weight="semiBold" isTabular>
               {personNumber}
@@ -69,6 +70,7 @@ export const HolderCard = ({card, isCompact = false}: HolderCardProps) => {
           )}
         </View>
       </View>
+      {isNameBelow && name}
     </Card>
   );
 };

@@ -1,9 +1,10 @@
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {QueryFallback, ScreenFrame} from '@/shared/components';
-import {Card, SegmentedPicker, SPACE} from '@/shared/design-system';
+import {SegmentedPicker, SPACE} from '@/shared/design-system';
 
 import {LogFailureBanner} from '../components/LogFailureBanner';
+import {HistoryCell} from '../components/scans/HistoryCell';
 import {NoScansCard} from '../components/scans/NoScansCard';
 import {OlderScansFooter} from '../components/scans/OlderScansFooter';
 import {ScanRow} from '../components/scans/ScanRow';
@@ -49,10 +50,12 @@ export const ScanHistoryScreen = () => {
           <FlatList
             {...scrollProps}
             data={scans}
-            renderItem={({item}) => (
-              <Card hasPadding={false} style={styles.row}>
+            renderItem={({item, index}) => (
+              <HistoryCell
+                isFirst={index === 0}
+                isLast={index === scans.length - 1}>
                 <ScanRow scan={item} onSelect={selectScan} />
-              </Card>
+              </HistoryCell>
             )}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
@@ -73,5 +76,4 @@ export const ScanHistoryScreen = () => {
 
 const styles = StyleSheet.create({
   header: {gap: SPACE.md, marginBottom: SPACE.lg},
-  row: {marginBottom: SPACE.sm},
 });

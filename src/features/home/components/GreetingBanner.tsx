@@ -7,20 +7,19 @@ import {
   useProfile,
   useToday,
 } from '@/shared/hooks';
+import {isLongHeading} from '@/shared/lib/isLongHeading';
 import {formatDate} from '@/shared/time';
 
 import {CampusSkyline, SKYLINE_ASPECT_RATIO} from './CampusSkyline';
 import {getDayPeriod} from '../model/getDayPeriod';
 
-/** A longer name is set smaller, across the whole banner. */
-const LONG_NAME_LENGTH = 28;
-/** With less room for the text, the skyline moves below it. */
-const MIN_TEXT_WIDTH = 150;
+/** In points at the default text size. A narrower screen has no skyline. */
+const MIN_WIDTH_FOR_SKYLINE = 320;
 
 /** The card that follows the banner overlaps its bottom edge. */
 export const GreetingBanner = () => {
   const {colors} = useTheme();
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const {fullName} = useProfile().user;
   const calendar = useCampusCalendar();
   const today = useToday();
@@ -28,12 +27,12 @@ export const GreetingBanner = () => {
     getDayPeriod(calendar.getTime(nowMs)),
   );
 
-  const isLongName = fullName.length > LONG_NAME_LENGTH;
-  const flexBasis = isLongName ? '100%' : MIN_TEXT_WIDTH * fontScale;
+  const isLongName = isLongHeading(fullName);
+  const hasSkyline = !isLongName && width / fontScale >= MIN_WIDTH_FOR_SKYLINE;
 
   return (
     <View style={[styles.banner, {backgroundColor: colors.brandSurface}]}>
-      <View style={[styles.text, {flexBasis}]}>
+      <View style={[styles.text, hasSkyline && styles.besideSkyline]}>
         <View accessible role="heading">
           <AppText color="white" maxFontSizeMultiplier={1.5}>
             Good {dayPeriod},
@@ -41,8 +40,7 @@ export const GreetingBanner = () => {
           <AppText
             variant={isLongName ? 'heading3' : 'heading1'}
             color="white"
-            maxFontSizeMultiplier={1.4}
-            style={styles.name}>
+            maxFontSizeMultiplier={1.4}>
             {fullName}
           </AppText>
         </View>
@@ -50,9 +48,11 @@ export const GreetingBanner = () => {
           {formatDate(today, 'EEEE d MMMM')}
         </AppText>
       </View>
-      <View aria-hidden style={styles.skyline}>
-        <CampusSkyline dayPeriod={dayPeriod} />
-      </View>
+      {hasSkyline && (
+        <View aria-hidden style={styles.skyline}>
+          <CampusSkyline dayPeriod={dayPeriod} />
+        </View>
+      )}
     </View>
   );
 };
@@ -62,21 +62,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CORNERS.sheet,
     borderTopRightRadius: CORNERS.sheet,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     marginBottom: -CORNERS.card,
     paddingBottom: CORNERS.card,
   },
-  text: {
-    flexGrow: 1,
-    flexShrink: 1,
-    gap: SPACE.sm,
-    justifyContent: 'center',
-    paddingLeft: SPACE.lg,
-    paddingVertical: SPACE.lg,
-  },
-  // A right-to-left name also starts under the greeting.
-  name: {textAlign: 'left'},
+  text: {flex: 1, gap: SPACE.sm, justifyContent: 'center', padding: SPACE.lg},
+  besideSkyline: {paddingRight: 0},
   skyline: {
     alignSelf: 'flex-end',
     aspectRatio: SKYLINE_ASPECT_RATIO,

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {
   AppText,
@@ -9,6 +9,9 @@ import {
   type Tone,
 } from '@/shared/design-system';
 import {useIsTextLarge} from '@/shared/hooks';
+
+/** On a narrower screen, five full-size tiles would touch. */
+const MIN_WIDTH_FOR_FULL_TILES = 360;
 
 interface ShortcutProps {
   label: string;
@@ -26,13 +29,15 @@ export const Shortcut = ({
   onPress,
 }: ShortcutProps) => {
   const isTextLarge = useIsTextLarge();
+  const {width} = useWindowDimensions();
+  const tileSize = width >= MIN_WIDTH_FOR_FULL_TILES ? 56 : 48;
 
   return (
     <Touchable
       role={role}
       onPress={onPress}
       style={[styles.shortcut, isTextLarge && styles.wide]}>
-      <IconTile icon={icon} tone={tone} size={56} />
+      <IconTile icon={icon} tone={tone} size={tileSize} />
       <AppText
         variant="micro"
         weight="semiBold"
@@ -45,6 +50,6 @@ export const Shortcut = ({
 };
 
 const styles = StyleSheet.create({
-  shortcut: {alignItems: 'center', gap: SPACE.sm},
+  shortcut: {alignItems: 'center', gap: SPACE.sm, minWidth: 56},
   wide: {flexBasis: '33%', flexGrow: 1},
 });

@@ -8,11 +8,11 @@ import {
   SPACE,
   useTheme,
 } from '@/shared/design-system';
+import {isLongHeading} from '@/shared/lib/isLongHeading';
 
 import type {StatusBadge} from './statusBadges';
 
-/** These two limits keep the code under the band on screen. */
-const LONG_TITLE_LENGTH = 32;
+/** Keeps the code under the band on screen. */
 const MAX_FONT_SCALE = 1.3;
 
 interface AdmissionBandProps {
@@ -48,7 +48,7 @@ export const AdmissionBand = ({
       </View>
       <AppText
         role="heading"
-        variant={title.length > LONG_TITLE_LENGTH ? 'body' : 'heading2'}
+        variant={isLongHeading(title) ? 'body' : 'heading2'}
         weight="bold"
         color="white"
         maxFontSizeMultiplier={MAX_FONT_SCALE}>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, Icon, SPACE, type IconName} from '@/shared/design-system';
-import {useCampusCalendar, useToday} from '@/shared/hooks';
+import {useCampusCalendar, useIsTextLarge, useToday} from '@/shared/hooks';
 import type {CampusEvent} from '@contract';
 
 import {formatEventPeriod} from '../model/eventTimes';
@@ -14,6 +14,7 @@ interface EventDetailsProps {
 export const EventDetails = ({event, hasTitle}: EventDetailsProps) => {
   const calendar = useCampusCalendar();
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
   const lines: {icon: IconName; text: string}[] = [
     {icon: 'calendar-outline', text: formatEventPeriod(event, calendar, today)},
     {icon: 'location-outline', text: event.venue},
@@ -30,7 +31,7 @@ export const EventDetails = ({event, hasTitle}: EventDetailsProps) => {
     <View style={styles.details}>
       {lines.map(({icon, text}) => (
         <View key={icon} style={styles.line}>
-          <Icon name={icon} color="secondary" />
+          {!isTextLarge && <Icon name={icon} color="secondary" />}
           <AppText variant="bodySmall" weight="semiBold" style={styles.text}>
             {text}
           </AppText>

@@ -44,7 +44,7 @@ export const AppText = ({
         typeStyle,
         {color: resolveForegroundColor(theme, color)},
         weight && {fontFamily: FONT_FAMILIES[weight]},
-        isCentered && styles.centered,
+        isCentered ? styles.centered : styles.leading,
         isTabular && styles.tabular,
         style,
       ]}
@@ -54,6 +54,8 @@ export const AppText = ({
 };
 
 const styles = StyleSheet.create({
+  // Without this, a right-to-left name aligns right among left-aligned lines.
+  leading: {textAlign: 'left'},
   centered: {textAlign: 'center'},
   tabular: {fontVariant: ['tabular-nums']},
 });

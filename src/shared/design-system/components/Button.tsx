@@ -9,6 +9,7 @@ import {useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 import {CORNERS, FIXED_COLORS, SIZES, SPACE, type Tone} from '../tokens';
 import {resolveForegroundColor} from '../tokens';
 
@@ -40,6 +41,7 @@ export const Button = ({
   style,
 }: ButtonProps) => {
   const theme = useTheme();
+  const isTextLarge = useIsTextLarge();
   const palettes = {
     filled: {backgroundColor: theme.tones[tone].color, color: 'onTone'},
     tinted: {backgroundColor: theme.tones[tone].tint, color: tone},
@@ -67,7 +69,7 @@ export const Button = ({
           color={resolveForegroundColor(theme, color)}
         />
       ) : (
-        icon && <Icon name={icon} color={color} />
+        icon && !isTextLarge && <Icon name={icon} color={color} />
       )}
       <AppText
         variant={isCompact ? 'bodySmall' : 'body'}

@@ -4,6 +4,9 @@ import {useTheme} from '../theme';
 import {CORNERS, SPACE, type Tone} from '../tokens';
 import {AppText} from './AppText';
 
+/** The part of the row that the tiles share equally. The rest covers the gaps. */
+const SHARED_WIDTH_PERCENT = 94;
+
 interface FiguresProps {
   figures: {label: string; value: string | number; tone: Tone}[];
 }
@@ -11,6 +14,7 @@ interface FiguresProps {
 /** A row of tinted tiles, each with a large number. It wraps under large text. */
 export const Figures = ({figures}: FiguresProps) => {
   const {tones} = useTheme();
+  const minWidth = `${SHARED_WIDTH_PERCENT / figures.length}%` as const;
 
   return (
     <View style={styles.row}>
@@ -20,7 +24,7 @@ export const Figures = ({figures}: FiguresProps) => {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, {backgroundColor: tones[tone].tint}]}>
+          style={[styles.tile, {backgroundColor: tones[tone].tint, minWidth}]}>
           <AppText variant="title" color={tone} isTabular>
             {value}
           </AppText>
@@ -39,7 +43,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNERS.inner,
     flexGrow: 1,
     maxWidth: '100%',
-    minWidth: 80,
     padding: SPACE.md,
   },
 });

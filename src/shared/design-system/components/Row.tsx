@@ -6,6 +6,7 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Touchable} from './Touchable';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 
 interface RowProps {
   title: string;
@@ -27,9 +28,10 @@ export const Row = ({
   onPress,
   role = 'button',
 }: RowProps) => {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText weight="semiBold">{title}</AppText>
         {subtitle ? (

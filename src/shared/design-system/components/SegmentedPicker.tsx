@@ -4,6 +4,7 @@ import {useTheme} from '../theme';
 import {CORNERS, SPACE} from '../tokens';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
+import {useIsTextLarge} from '../../hooks/useIsTextLarge';
 
 interface SegmentedPickerProps<Value extends string> {
   label: string;
@@ -19,6 +20,7 @@ export const SegmentedPicker = <Value extends string>({
   onChange,
 }: SegmentedPickerProps<Value>) => {
   const {colors, tones} = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View
@@ -38,6 +40,7 @@ export const SegmentedPicker = <Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              !isTextLarge && styles.equalWidth,
               isSelected && {backgroundColor: tones.brand.color},
             ]}>
             <AppText
@@ -68,4 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,
   },
+  equalWidth: {flexBasis: 0},
 });

@@ -99,6 +99,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   content: {gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md},
-  header: {alignItems: 'center', flexDirection: 'row', marginRight: -SPACE.sm},
-  title: {flex: 1, minWidth: 0},
+  header: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    marginRight: -SPACE.sm,
+  },
+  title: {flex: 1, minWidth: 0, paddingTop: SPACE.sm},
 });

@@ -11,7 +11,11 @@ export const EntryLoggedLabel = () => {
   return (
     <View style={styles.label}>
       <Icon name="checkmark-done" color="white" />
-      <AppText variant="bodySmall" weight="semiBold" color="white">
+      <AppText
+        variant="bodySmall"
+        weight="semiBold"
+        color="white"
+        maxFontSizeMultiplier={1.5}>
         {LABEL}
       </AppText>
     </View>

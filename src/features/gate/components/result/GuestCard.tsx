@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, Card, CORNERS, IconTile, SPACE} from '@/shared/design-system';
+import {isLongHeading} from '@/shared/lib/isLongHeading';
 
 interface GuestCardProps {
   guestLabel: string | null;
@@ -9,7 +10,7 @@ interface GuestCardProps {
 
 export const GuestCard = ({guestLabel, hostName}: GuestCardProps) => (
   <Card style={styles.card}>
-    <IconTile icon="people" tone="purple" size={64} />
+    <IconTile icon="people" tone="purple" size={56} />
     <View style={styles.names}>
       {guestLabel !== null && (
         <AppText variant="heading1" isCentered>
@@ -17,7 +18,7 @@ export const GuestCard = ({guestLabel, hostName}: GuestCardProps) => (
         </AppText>
       )}
       <AppText
-        variant="heading3"
+        variant={isLongHeading(hostName) ? 'body' : 'heading3'}
         weight="semiBold"
         color="secondary"
         isCentered
@@ -29,10 +30,6 @@ export const GuestCard = ({guestLabel, hostName}: GuestCardProps) => (
 );
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    borderRadius: CORNERS.sheet,
-    paddingVertical: SPACE.xl,
-  },
+  card: {alignItems: 'center', borderRadius: CORNERS.sheet},
   names: {alignSelf: 'stretch', gap: SPACE.xs},
 });

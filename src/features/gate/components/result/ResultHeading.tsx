@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, Icon, SPACE, type IconName} from '@/shared/design-system';
+import {isLongHeading} from '@/shared/lib/isLongHeading';
 
 import type {OutcomeText} from '../../model/describeOutcome';
 
@@ -28,7 +29,7 @@ export const ResultHeading = ({icon, text, isCompact}: ResultHeadingProps) => (
     </AppText>
     {text.detail ? (
       <AppText
-        variant="heading2"
+        variant={isCompact && isLongHeading(text.detail) ? 'body' : 'heading2'}
         weight={isCompact ? 'semiBold' : 'regular'}
         color="white"
         isCentered

@@ -30,14 +30,14 @@ export const ScanDetails = ({scan}: ScanDetailsProps) => {
           ],
           '\n',
         )}
-        icon="location"
+        icon="location-outline"
         tone="blue"
       />
       {scan.eventTitle !== null && (
         <Row
           title={scan.eventTitle}
           subtitle={scan.guestLabel && `Guest of ${scan.holderName}`}
-          icon="ticket"
+          icon="ticket-outline"
           tone="purple"
         />
       )}
