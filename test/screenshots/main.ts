@@ -3,9 +3,9 @@ import '../support/backend/functionsEnvironment';
 import {Argument, Option, program} from 'commander';
 
 import {DEVICES} from './devices';
+import {FLOWS} from './flows';
 import {saveReadmeImages} from './readme/saveReadmeImages';
-import {OUTPUT_DIRECTORY, saveTourScreenshots} from './saveTourScreenshots';
-import {TOURS} from './tours';
+import {OUTPUT_DIRECTORY, saveFlowScreenshots} from './saveFlowScreenshots';
 import {
   closeBrowser,
   closePages,
@@ -26,12 +26,12 @@ const reportFaults = (source: string, faults: string[]) => {
   }
 };
 
-const saveScreenshots = async (tourNames: string[], deviceNames: string[]) => {
-  for (const tourName of tourNames) {
-    console.log(tourName);
+const saveScreenshots = async (flowNames: string[], deviceNames: string[]) => {
+  for (const flowName of flowNames) {
+    console.log(flowName);
     await Promise.all(
       deviceNames.map(async deviceName => {
-        const faults = await saveTourScreenshots(tourName, deviceName).catch(
+        const faults = await saveFlowScreenshots(flowName, deviceName).catch(
           error => [error.stack],
         );
         reportFaults(deviceName, faults);
@@ -43,10 +43,10 @@ const saveScreenshots = async (tourNames: string[], deviceNames: string[]) => {
   console.log(`The screenshots are in ${OUTPUT_DIRECTORY}`);
 };
 
-const runCommand = async (tourNames: string[], {devices, readme}: Options) => {
+const runCommand = async (flowNames: string[], {devices, readme}: Options) => {
   try {
     await setUpPreview();
-    await (readme ? saveReadmeImages() : saveScreenshots(tourNames, devices));
+    await (readme ? saveReadmeImages() : saveScreenshots(flowNames, devices));
   } finally {
     await closeBrowser();
     await tearDown();
@@ -57,9 +57,9 @@ program
   .name('npm run screenshots --')
   .description('Saves every screen in each of its states, light and dark.')
   .addArgument(
-    new Argument('[tours...]', 'the tours to run')
-      .choices(Object.keys(TOURS))
-      .default(Object.keys(TOURS), 'all'),
+    new Argument('[flows...]', 'the flows to run')
+      .choices(Object.keys(FLOWS))
+      .default(Object.keys(FLOWS), 'all'),
   )
   .addOption(
     new Option('--devices <names...>', 'the devices to run them on')

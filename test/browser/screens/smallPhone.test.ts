@@ -1,12 +1,12 @@
-import {findTourFaults} from './findTourFaults';
+import {findFlowFaults} from './findFlowFaults';
 import {DEVICES} from '../../screenshots/devices';
-import {TOURS} from '../../screenshots/tours';
+import {FLOWS} from '../../screenshots/flows';
 
 const DEVICE = {...DEVICES['320x568'], colorScheme: 'light'} as const;
 
-test.each(Object.entries(TOURS))(
-  'the %s tour has no fault at 320×568 in the light theme',
-  async (_tourName, tour) => {
-    expect(await findTourFaults(tour, DEVICE)).toEqual([]);
+test.each(Object.entries(FLOWS))(
+  'the %s flow has no fault at 320×568 in the light theme',
+  async (_flowName, flow) => {
+    expect(await findFlowFaults(flow, DEVICE)).toEqual([]);
   },
 );

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
-import {tourDemoCampus} from './tourDemoCampus';
+import {captureDemoCampus} from './captureDemoCampus';
 import {resolveProjectPath} from '../../../dev/paths';
-import {runTour} from '../runTour';
+import {runFlow} from '../runFlow';
 
 const DEVICE = {viewport: {width: 390, height: 844}, deviceScaleFactor: 2};
 const WIDTH = DEVICE.viewport.width * DEVICE.deviceScaleFactor;
@@ -32,7 +32,7 @@ const roundCorners = (png: Buffer) =>
 
 export const saveReadmeImages = async () => {
   const screenshots = new Map<string, Buffer>();
-  await runTour(tourDemoCampus, DEVICE, async (stateName, page) => {
+  await runFlow(captureDemoCampus, DEVICE, async (stateName, page) => {
     screenshots.set(stateName, await roundCorners(await page.screenshot()));
   });
 

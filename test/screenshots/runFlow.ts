@@ -6,9 +6,9 @@ import {createTestCampus, type TestCampus} from '../support/backend';
 import {waitFor, type PhoneOptions, type TestPage} from '../support/browser';
 
 /** A Thursday in the middle of the spring semester. */
-const TOUR_TIME = '2027-04-01T10:05:00Z';
+const START_TIME = '2027-04-01T10:05:00Z';
 
-export interface TourContext {
+export interface FlowContext {
   campus: TestCampus;
   /** Pass these to `openPhone` or `openPage`. */
   phoneOptions: PhoneOptions;
@@ -21,7 +21,7 @@ export interface TourContext {
 }
 
 /** Drives the app through a series of states, and captures each. */
-export type Tour = (context: TourContext) => Promise<void>;
+export type Flow = (context: FlowContext) => Promise<void>;
 
 type StateHandler = (stateName: string, page: Page) => Promise<void>;
 
@@ -41,20 +41,20 @@ const waitForSheetToOpen = (page: Page) =>
     );
   });
 
-/** Runs `tour` on a new campus, and calls `onState` in each of its states. */
-export const runTour = async (
-  tour: Tour,
+/** Runs `flow` on a new campus, and calls `onState` in each of its states. */
+export const runFlow = async (
+  flow: Flow,
   device: PhoneOptions,
   onState: StateHandler,
 ) => {
-  const campus = await createTestCampus({now: TOUR_TIME});
+  const campus = await createTestCampus({now: START_TIME});
   try {
-    await tour({
+    await flow({
       campus,
       phoneOptions: {
         ...device,
         functionsPort: campus.functionsPort,
-        now: TOUR_TIME,
+        now: START_TIME,
       },
       captureState: async ({page, expectText}, stateName, ...expectedTexts) => {
         await expectText(...expectedTexts);

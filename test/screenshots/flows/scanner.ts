@@ -6,9 +6,9 @@ import {
   LONG_NAME,
 } from './fixtures';
 import {openScanner, timeOutPendingCalls} from './steps';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
-export const tourScanner: Tour = async ({
+export const captureScannerStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

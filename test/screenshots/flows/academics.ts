@@ -1,9 +1,9 @@
 import {OFFLINE_STATUS, openSignedInPhone, scrollToEnd} from './steps';
 import {enrollStudent} from '../../browser/academics/enrollStudent';
 import {CROWDED_TERMS} from '../../browser/academics/transcripts';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
-export const tourAcademics: Tour = async ({
+export const captureAcademicsStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

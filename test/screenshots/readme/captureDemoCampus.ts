@@ -6,14 +6,14 @@ import {writeDemoCampus} from '../../../dev/campus/loadDemoCampus';
 import {DEMO_PASSWORD} from '../../../dev/campus/logins';
 import {openOfficerPhone} from '../../browser/gate/officerPhone';
 import {openPage} from '../../support/browser';
-import type {Tour} from '../runTour';
+import {openSignedInPhone} from '../flows/steps';
+import type {Flow} from '../runFlow';
 import {setColorScheme} from '../setColorScheme';
-import {openSignedInPhone} from '../tours/steps';
 
 const STUDENT_LOGIN = {email: PEOPLE.student.email, password: DEMO_PASSWORD};
 const OFFICER_LOGIN = {email: PEOPLE.officer.email, password: DEMO_PASSWORD};
 
-const tourStudent: Tour = async ({phoneOptions, captureState}) => {
+const captureStudentStates: Flow = async ({phoneOptions, captureState}) => {
   const phone = await openSignedInPhone(phoneOptions, STUDENT_LOGIN);
   await captureState(phone, 'home', 'Founders’ Festival');
   await phone.tap(/Founders’ Festival/);
@@ -28,7 +28,11 @@ const tourStudent: Tour = async ({phoneOptions, captureState}) => {
   await captureState(phone, 'courts', 'mine');
 };
 
-const tourOfficer: Tour = async ({campus, phoneOptions, captureState}) => {
+const captureOfficerStates: Flow = async ({
+  campus,
+  phoneOptions,
+  captureState,
+}) => {
   const endedTicketId = toTicketId({
     eventId: EVENT_IDS.ended,
     ownerId: PEOPLE.student.id,
@@ -55,7 +59,11 @@ const tourOfficer: Tour = async ({campus, phoneOptions, captureState}) => {
   await captureState(phone, 'history-dark', 'Scan history', /Event has ended/);
 };
 
-const tourGuest: Tour = async ({campus, phoneOptions, captureState}) => {
+const captureGuestStates: Flow = async ({
+  campus,
+  phoneOptions,
+  captureState,
+}) => {
   const host = await campus.signIn(STUDENT_LOGIN.email, STUDENT_LOGIN.password);
   const {tickets} = await host.call('getTickets', {});
   const {link} = tickets
@@ -68,10 +76,10 @@ const tourGuest: Tour = async ({campus, phoneOptions, captureState}) => {
   );
 };
 
-export const tourDemoCampus: Tour = async context => {
+export const captureDemoCampus: Flow = async context => {
   const {store, auth, clock} = context.campus;
   await writeDemoCampus({store, auth, timeZone: 'UTC'}, clock.getNowMs());
-  await tourStudent(context);
-  await tourOfficer(context);
-  await tourGuest(context);
+  await captureStudentStates(context);
+  await captureOfficerStates(context);
+  await captureGuestStates(context);
 };

@@ -2,7 +2,7 @@ import {ARABIC_GUEST_LABEL, LONG_EVENT_TITLE, LONG_NAME} from './fixtures';
 import {scrollToEnd} from './steps';
 import {addCheckpoint, addTicketHolder} from '../../support/backend';
 import {openPage, type TestPage} from '../../support/browser';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
 const DEFAULT_FONT_SIZE = 16;
 
@@ -22,7 +22,7 @@ const hangPassRequests = ({page}: TestPage) =>
     }
   });
 
-export const tourPassPage: Tour = async ({
+export const capturePassPageStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

@@ -2,9 +2,9 @@ import {addStudentWithPortrait, ARABIC_NAME, LONG_NAME} from './fixtures';
 import {OFFLINE_STATUS, openSignedInPhone, scrollToEnd} from './steps';
 import {enrollStudent} from '../../browser/academics/enrollStudent';
 import {FALL_TERM, SPRING_TERM} from '../../browser/academics/transcripts';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
-export const tourStudent: Tour = async ({
+export const captureStudentStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

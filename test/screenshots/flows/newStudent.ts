@@ -1,5 +1,5 @@
 import {openSignedInPhone, scrollToEnd} from './steps';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
 const EMPTY_TEXTS_BY_PATH = {
   id: /^New code in/,
@@ -10,7 +10,7 @@ const EMPTY_TEXTS_BY_PATH = {
   courts: 'No courts yet.',
 };
 
-export const tourNewStudent: Tour = async ({
+export const captureNewStudentStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

@@ -1,6 +1,6 @@
 import {scrollToEnd, timeOutPendingCalls, waitForSkeleton} from './steps';
 import {openPhone, type Phone} from '../../support/browser';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
 /** Makes the connectivity stand-in throw when a screen reads it. */
 const injectRenderError = ({page}: Phone) =>
@@ -15,7 +15,7 @@ const injectRenderError = ({page}: Phone) =>
     });
   });
 
-export const tourSignIn: Tour = async ({
+export const captureSignInStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

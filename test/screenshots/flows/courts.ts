@@ -1,6 +1,6 @@
 import {OFFLINE_STATUS, openSignedInPhone, scrollToEnd} from './steps';
 import type {TestCampus} from '../../support/backend';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
 /** Adds three courts. On the first, another student has booked 12:00. */
 const addCourts = async (campus: TestCampus) => {
@@ -17,7 +17,7 @@ const addCourts = async (campus: TestCampus) => {
   });
 };
 
-export const tourCourts: Tour = async ({
+export const captureCourtsStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

@@ -2,9 +2,9 @@ import {REFUSALS} from '@contract';
 
 import {addStudentWithPortrait, ARABIC_NAME} from './fixtures';
 import {openScanner, scrollToEnd} from './steps';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
-export const tourManualEntry: Tour = async ({
+export const captureManualEntryStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

@@ -5,7 +5,7 @@ import {
   addTicketHolder,
   type TestCampus,
 } from '../../support/backend';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
 /** Adds a ticket with a pass in each state, and a ticket to an ended event. */
 const addTickets = async (campus: TestCampus) => {
@@ -32,7 +32,7 @@ const addTickets = async (campus: TestCampus) => {
   return {student, checkInTicket: () => scan('ticket', ticket)};
 };
 
-export const tourTickets: Tour = async ({
+export const captureTicketsStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,

@@ -16,7 +16,7 @@ import {
   addTicketHolder,
   type TestCampus,
 } from '../../support/backend';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
 const addScans = async (campus: TestCampus, {scan, scanText}) => {
   const {student, ticket} = await addTicketHolder(campus, {
@@ -28,7 +28,11 @@ const addScans = async (campus: TestCampus, {scan, scanText}) => {
   await scan('user', await campus.addStudent({fullName: ARABIC_NAME}));
 };
 
-export const tourStaff: Tour = async ({campus, phoneOptions, captureState}) => {
+export const captureStaffStates: Flow = async ({
+  campus,
+  phoneOptions,
+  captureState,
+}) => {
   const checkpoint = await addCheckpoint(campus);
   const {officer} = checkpoint;
   await Promise.all([

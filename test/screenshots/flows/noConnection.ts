@@ -1,6 +1,6 @@
 import {timeOutPendingCalls, waitForSkeleton} from './steps';
 import {openPhone} from '../../support/browser';
-import type {Tour} from '../runTour';
+import type {Flow} from '../runFlow';
 
 const SCREENS = [
   {name: 'tickets', path: 'tickets', errorText: "Couldn't load your tickets"},
@@ -9,7 +9,7 @@ const SCREENS = [
 ];
 
 /** The network stops answering once the profile has loaded, so nothing else is cached. */
-export const tourNoConnection: Tour = async ({
+export const captureNoConnectionStates: Flow = async ({
   campus,
   phoneOptions,
   captureState,
