@@ -1,10 +1,9 @@
+import {daysInWeek} from 'date-fns/constants';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {SIZES, SPACE} from '../design-system';
 import {useToday} from '../hooks';
 import {DayChip} from './DayChip';
-
-const DAYS_PER_WEEK = 7;
 
 /** Above this font scale, "Today" needs more than a seventh of a small screen. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
@@ -43,7 +42,7 @@ export const DayPicker = ({dates, value, onChange}: DayPickerProps) => {
 const styles = StyleSheet.create({
   picker: {alignSelf: 'center', flexDirection: 'row', width: '100%'},
   // On the narrowest phones, seven touch targets extend into the page margins.
-  singleRow: {minWidth: DAYS_PER_WEEK * SIZES.touchTarget},
+  singleRow: {minWidth: daysInWeek * SIZES.touchTarget},
   wrapped: {flexWrap: 'wrap', rowGap: SPACE.xs},
   cell: {flex: 1},
   wideCell: {width: '25%'},

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, IconButton, SPACE, useTheme} from '../design-system';
+import {AppText, IconButton, SIZES, SPACE, useTheme} from '../design-system';
 import {useAppNavigation} from '../navigation';
 
 interface ScreenHeaderProps {
@@ -60,7 +60,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.xs,
   },
-  bar: {alignItems: 'center', flexDirection: 'row', minHeight: 44},
+  bar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    minHeight: SIZES.touchTarget,
+  },
   back: {marginLeft: -SPACE.md},
   title: {flex: 1},
   // Reserves a line, so the content does not move when the status appears.

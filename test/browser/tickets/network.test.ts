@@ -136,3 +136,19 @@ describe('after the reply to a share is dropped', () => {
     expect(await readPasses()).toMatchObject([{}, {link}]);
   });
 });
+
+test('a sheet cannot be dismissed before its request fails', async () => {
+  const {addPass, openDetail} = await createScenario();
+  await addPass('Gran');
+  const phone = await openDetail();
+  await phone.hangNetwork();
+  await revokePass(phone, 'Gran');
+
+  // `force` clicks a disabled control, and the top left corner is the backdrop.
+  await phone.getControl('Close').click({force: true});
+  await phone.getControl('Keep pass').click({force: true});
+  await phone.page.mouse.click(1, 1);
+  await phone.fastForward(8_000);
+
+  await phone.expectText('Revoke this pass?', CONNECTION_MESSAGE);
+});

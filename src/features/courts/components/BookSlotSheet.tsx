@@ -25,6 +25,7 @@ export const BookSlotSheet = ({
   return (
     <Sheet
       title={isRefused ? "Can't book this slot" : 'Book this slot?'}
+      isPending={isPending}
       onClose={onClose}>
       <SlotSummary slot={slot} />
       {errorMessage === null ? (

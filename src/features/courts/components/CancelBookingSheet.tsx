@@ -26,7 +26,6 @@ export const CancelBookingSheet = ({
       confirmLabel="Cancel booking"
       cancelLabel="Keep booking"
       errorMessage={error && getErrorMessage(error)}
-      isDestructive
       isPending={isPending}
       onConfirm={() => mutate({bookingId: booking.id}, {onSuccess: onClose})}
       onClose={onClose}>

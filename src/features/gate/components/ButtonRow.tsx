@@ -19,5 +19,5 @@ export const ButtonRow = ({children}: ButtonRowProps) => (
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
-  cell: {flexGrow: 1, maxWidth: '100%'},
+  cell: {flexGrow: 1, justifyContent: 'center', maxWidth: '100%'},
 });

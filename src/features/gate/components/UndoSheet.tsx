@@ -14,7 +14,6 @@ export const UndoSheet = ({entrantName, undo}: UndoSheetProps) => (
     confirmLabel="Undo check-in"
     cancelLabel="Keep check-in"
     errorMessage={undo.errorMessage}
-    isDestructive
     isPending={undo.isPending}
     onConfirm={undo.confirmUndo}
     onClose={undo.closeConfirmation}

@@ -14,7 +14,7 @@ export const ManualEntryScreen = () => {
   const {person, hasGate, verification} = manualEntry;
 
   if (verification.isPending) {
-    return <PendingResult backgroundColor={FIXED_COLORS.noConnection} />;
+    return <PendingResult backgroundColor={FIXED_COLORS.slate} />;
   }
   if (verification.outcome) {
     return (

@@ -22,7 +22,6 @@ export const SignOutButton = () => {
           message="Your card and all saved data will be removed from this phone. You need a connection to sign in again."
           confirmLabel="Sign out"
           cancelLabel="Stay signed in"
-          isDestructive
           onConfirm={() => sessionManager.signOut()}
           onClose={() => setIsConfirming(false)}
         />

@@ -29,9 +29,7 @@ export const AdmissionBand = ({
   isMuted,
 }: AdmissionBandProps) => {
   const {colors} = useTheme();
-  const backgroundColor = isMuted
-    ? FIXED_COLORS.noConnection
-    : colors.brandSurface;
+  const backgroundColor = isMuted ? FIXED_COLORS.slate : colors.brandSurface;
 
   return (
     <View style={[styles.band, {backgroundColor}]}>

@@ -21,7 +21,6 @@ export const RevokePassSheet = ({pass, onClose}: RevokePassSheetProps) => {
       confirmLabel="Revoke pass"
       cancelLabel="Keep pass"
       errorMessage={error && getErrorMessage(error)}
-      isDestructive
       isPending={isPending}
       onConfirm={() => mutate({passId: pass.id}, {onSuccess: onClose})}
       onClose={onClose}>

@@ -36,7 +36,7 @@ export const SharePassSheet = ({
   });
 
   return (
-    <Sheet title="Share a guest pass" onClose={onClose}>
+    <Sheet title="Share a guest pass" isPending={isPending} onClose={onClose}>
       <AppText variant="bodySmall" color="secondary">
         Your guest opens a link and shows its code at the entrance. Each pass
         admits one person.

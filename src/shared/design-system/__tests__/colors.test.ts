@@ -25,7 +25,7 @@ test.each(['light', 'dark'])(
       campusConfig.brandColors,
       scheme === 'dark',
     );
-    const {white, granted, denied, noConnection} = FIXED_COLORS;
+    const {white, granted, denied, slate} = FIXED_COLORS;
     const surfaces = [colors.page, colors.card, colors.inset];
     const colorPairs = [
       ...[colors.text, colors.textSecondary].flatMap(color =>
@@ -34,7 +34,7 @@ test.each(['light', 'dark'])(
       ...Object.values(tones).flatMap(({color, tint}) =>
         [...surfaces, tint, colors.onTone].map(surface => [color, surface]),
       ),
-      ...[colors.brandSurface, granted, denied, noConnection].map(surface => [
+      ...[colors.brandSurface, granted, denied, slate].map(surface => [
         white,
         surface,
       ]),

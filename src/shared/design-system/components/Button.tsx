@@ -10,8 +10,14 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 import {useIsTextLarge} from '../../hooks/useIsTextLarge';
-import {CORNERS, FIXED_COLORS, SIZES, SPACE, type Tone} from '../tokens';
-import {resolveForegroundColor} from '../tokens';
+import {
+  CORNERS,
+  FIXED_COLORS,
+  resolveForegroundColor,
+  SIZES,
+  SPACE,
+  type Tone,
+} from '../tokens';
 
 interface ButtonProps {
   label: string;

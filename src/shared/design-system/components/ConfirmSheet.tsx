@@ -9,17 +9,17 @@ import {Sheet} from './Sheet';
 
 interface ConfirmSheetProps {
   title: string;
-  message?: string;
+  message: string;
   children?: ReactNode;
   confirmLabel: string;
   cancelLabel: string;
   errorMessage?: string | null;
-  isDestructive?: boolean;
   isPending?: boolean;
   onConfirm: () => void;
   onClose: () => void;
 }
 
+/** Asks before a destructive action. */
 export const ConfirmSheet = ({
   title,
   message,
@@ -27,19 +27,18 @@ export const ConfirmSheet = ({
   confirmLabel,
   cancelLabel,
   errorMessage,
-  isDestructive = false,
   isPending = false,
   onConfirm,
   onClose,
 }: ConfirmSheetProps) => (
-  <Sheet title={title} onClose={onClose}>
+  <Sheet title={title} isPending={isPending} onClose={onClose}>
     {children}
-    {message ? <AppText color="secondary">{message}</AppText> : null}
+    <AppText color="secondary">{message}</AppText>
     {errorMessage ? <Notice kind="error" message={errorMessage} /> : null}
     <View style={styles.buttons}>
       <Button
         label={confirmLabel}
-        tone={isDestructive ? 'red' : 'brand'}
+        tone="red"
         isLoading={isPending}
         onPress={onConfirm}
       />
@@ -47,6 +46,7 @@ export const ConfirmSheet = ({
         label={cancelLabel}
         variant="plain"
         tone="gray"
+        isDisabled={isPending}
         onPress={onClose}
       />
     </View>

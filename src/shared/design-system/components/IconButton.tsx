@@ -15,6 +15,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ForegroundColor;
+  isDisabled?: boolean;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,6 +25,7 @@ export const IconButton = ({
   label,
   onPress,
   color = 'primary',
+  isDisabled = false,
   isLoading = false,
   style,
 }: IconButtonProps) => {
@@ -33,7 +35,7 @@ export const IconButton = ({
     <Touchable
       aria-busy={isLoading}
       aria-label={label}
-      disabled={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[styles.button, style]}>
       {isLoading ? (

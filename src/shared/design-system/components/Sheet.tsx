@@ -14,20 +14,36 @@ import {CORNERS, SPACE} from '../tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {useSheetModal} from './useSheetModal';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 
 const ANIMATION = {duration: 200};
+const BACKDROP_INDEXES = {appearsOnIndex: 0, disappearsOnIndex: -1};
 
 interface SheetProps {
   title: string;
+  /** The user cannot dismiss a pending request's sheet, which must show a failure. */
+  isPending?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Opens when mounted and closes when unmounted, which `onClose` must cause. */
-export const Sheet = ({title, onClose, children}: SheetProps) => {
+export const Sheet = ({
+  title,
+  isPending = false,
+  onClose,
+  children,
+}: SheetProps) => {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const modalProps = useSheetModal(onClose);
+
+  const requestClose = () => {
+    if (!isPending) {
+      onClose();
+    }
+  };
+  useHardwareBack(true, requestClose);
 
   return (
     <BottomSheetModal
@@ -36,10 +52,11 @@ export const Sheet = ({title, onClose, children}: SheetProps) => {
       accessibilityLabel={null}
       accessibilityRole={null}
       animationConfigs={ANIMATION}
-      backdropComponent={renderBackdrop}
+      backdropComponent={isPending ? renderInertBackdrop : renderBackdrop}
       backgroundComponent={renderBackground}
       backgroundStyle={{backgroundColor: colors.card}}
       containerComponent={renderContainer}
+      enablePanDownToClose={!isPending}
       handleComponent={null}
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACE.lg}>
@@ -47,7 +64,7 @@ export const Sheet = ({title, onClose, children}: SheetProps) => {
         <View
           role="dialog"
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={[styles.content, {paddingBottom: insets.bottom + SPACE.lg}]}>
           <View style={styles.header}>
             <AppText role="heading" variant="heading2" style={styles.title}>
@@ -57,6 +74,7 @@ export const Sheet = ({title, onClose, children}: SheetProps) => {
               icon="close"
               label="Close"
               color="secondary"
+              isDisabled={isPending}
               onPress={onClose}
             />
           </View>
@@ -70,10 +88,21 @@ export const Sheet = ({title, onClose, children}: SheetProps) => {
 const renderBackdrop = (props: BottomSheetBackdropProps) => (
   <BottomSheetBackdrop
     {...props}
+    {...BACKDROP_INDEXES}
     accessibilityLabel="Dismiss"
     accessibilityHint=""
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
+  />
+);
+
+const renderInertBackdrop = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    {...BACKDROP_INDEXES}
+    accessible={false}
+    accessibilityHint={null}
+    accessibilityLabel={null}
+    accessibilityRole={null}
+    pressBehavior="none"
   />
 );
 

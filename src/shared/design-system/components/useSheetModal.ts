@@ -2,8 +2,6 @@ import type {BottomSheetModal} from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 
-import {useHardwareBack} from '../../hooks/useHardwareBack';
-
 const OPEN_RETRY_INTERVAL_MS = 500;
 
 /** Presents a `BottomSheetModal` on mount. Returns the props to pass to it. */
@@ -12,7 +10,6 @@ export const useSheetModal = (onClose: () => void) => {
   const [hasMoved, setHasMoved] = useState(false);
   const isScreenFocused = useIsFocused();
 
-  useHardwareBack(true, onClose);
   useEffect(() => ref.current?.present(), []);
 
   // If the JS thread is busy at mount, the library can leave the sheet off screen.

@@ -53,7 +53,7 @@ export const FIXED_COLORS = {
   scrim: 'rgba(0, 0, 0, 0.28)',
   granted: '#15803D',
   denied: '#B91C1C',
-  noConnection: '#334155',
+  slate: '#334155',
 } as const;
 
 export const createTheme = (

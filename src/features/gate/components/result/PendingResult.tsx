@@ -26,7 +26,7 @@ export const PendingResult = ({backgroundColor}: PendingResultProps) => (
 const styles = StyleSheet.create({
   panel: {
     alignItems: 'center',
-    backgroundColor: FIXED_COLORS.noConnection,
+    backgroundColor: FIXED_COLORS.slate,
     borderRadius: CORNERS.sheet,
     gap: SPACE.lg,
     margin: 'auto',

@@ -11,14 +11,14 @@ import type {ScanOutcome} from '../../model/scanOutcome';
 import {FullScreenLayer} from '../FullScreenLayer';
 import {LargeWarning} from '../LargeWarning';
 
-const {granted, denied, noConnection} = FIXED_COLORS;
+const {granted, denied, slate} = FIXED_COLORS;
 
 const APPEARANCES = {
   granted: {color: granted, icon: 'checkmark-circle', haptic: 'success'},
   denied: {color: denied, icon: 'close-circle', haptic: 'error'},
-  noConnection: {color: noConnection, icon: 'cloud-offline', haptic: 'warning'},
-  refused: {color: noConnection, icon: 'alert-circle', haptic: 'warning'},
-  undone: {color: noConnection, icon: 'arrow-undo-circle', haptic: 'warning'},
+  noConnection: {color: slate, icon: 'cloud-offline', haptic: 'warning'},
+  refused: {color: slate, icon: 'alert-circle', haptic: 'warning'},
+  undone: {color: slate, icon: 'arrow-undo-circle', haptic: 'warning'},
 } as const;
 
 interface ResultLayoutProps {
