@@ -10,6 +10,8 @@ import {openSignedInPhone} from '../flows/steps';
 import type {Flow} from '../runFlow';
 import {setColorScheme} from '../setColorScheme';
 
+/** A browser's viewport starts below the status bar. */
+const STATUS_BAR_HEIGHT = 47;
 const STUDENT_LOGIN = {email: PEOPLE.student.email, password: DEMO_PASSWORD};
 const OFFICER_LOGIN = {email: PEOPLE.officer.email, password: DEMO_PASSWORD};
 
@@ -69,11 +71,12 @@ const captureGuestStates: Flow = async ({
   const {link} = tickets
     .flatMap(({passes}) => passes)
     .find(({label}) => label === 'Grandma Ada');
-  await captureState(
-    await openPage(link, phoneOptions),
-    'pass',
-    /^New code in/,
-  );
+  const {width, height} = phoneOptions.viewport;
+  const guest = await openPage(link, {
+    ...phoneOptions,
+    viewport: {width, height: height - STATUS_BAR_HEIGHT},
+  });
+  await captureState(guest, 'pass', /^New code in/);
 };
 
 export const captureDemoCampus: Flow = async context => {

@@ -21,19 +21,22 @@ const drawFrame = (attributes: string) =>
     </svg>`,
   );
 
-/** The outline separates a screen from a light or a dark page. */
-const roundCorners = (png: Buffer) =>
-  sharp(png)
+/** Pads a screenshot to the device's height, then rounds and outlines it. */
+const frameScreenshot = async (png: Buffer) => {
+  const {height} = await sharp(png).metadata();
+  return sharp(png)
+    .extend({top: HEIGHT - height, extendWith: 'copy'})
     .composite([
       {input: drawFrame('fill="black"'), blend: 'dest-in'},
       {input: drawFrame('fill="none" stroke="#9CA3AF" stroke-width="3"')},
     ])
     .toBuffer();
+};
 
 export const saveReadmeImages = async () => {
   const screenshots = new Map<string, Buffer>();
   await runFlow(captureDemoCampus, DEVICE, async (stateName, page) => {
-    screenshots.set(stateName, await roundCorners(await page.screenshot()));
+    screenshots.set(stateName, await frameScreenshot(await page.screenshot()));
   });
 
   for (const [imageName, stateNames] of Object.entries(STATE_NAMES_BY_IMAGE)) {
