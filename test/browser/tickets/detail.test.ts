@@ -56,6 +56,30 @@ test('polls the open ticket and not the whole list', async () => {
   });
 });
 
+test("shows a check-in after the phone's clock was set forward in the background", async () => {
+  const {campus, ticket, openDetail} = await createScenario();
+  const {scan} = await addCheckpoint(campus);
+  const phone = await openDetail();
+  await phone.readQrCode();
+  // Only these two replies correct the app's clock.
+  const heldReplies = [
+    await phone.holdNextReply('getProfile'),
+    await phone.holdNextReply('issueToken'),
+  ];
+  await phone.setForeground(false);
+  await phone.shiftWallClock(3_600_000);
+  await campus.store.events.doc(ticket.eventId).update({venue: 'Stadium'});
+  await phone.setForeground(true);
+  await phone.expectText('Stadium');
+  await Promise.all(heldReplies.map(reply => reply.release()));
+  await phone.readQrCode();
+
+  await scan('ticket', ticket);
+  await phone.fastForward(5_000);
+
+  await phone.expectText('Used');
+});
+
 test('does not poll before the doors open', async () => {
   const {openDetail} = await createScenario({
     doorsOpenAt: '2030-05-14T11:00:00.000Z',

@@ -1,4 +1,5 @@
 import {useCallableQuery, useClockValue, useProfile} from '@/shared/hooks';
+import {getAgeMs} from '@/shared/time';
 
 import {useTicketGroups} from './useTicketGroups';
 import {isCheckInPossible} from '../model/admission';
@@ -13,8 +14,14 @@ const useTicketQuery = (ticketId: string) => {
     receivedAtMs = 0,
     isRestored,
   } = useCallableQuery('getTickets', {}, {maxAgeMs: Infinity});
-  const isListNewer = receivedAtMs > (query.receivedAtMs ?? 0);
-  return isListNewer ? {...query, data, receivedAtMs, isRestored} : query;
+  // Compares ages, because a clock correction can leave a timestamp in the future.
+  const isListNewer = useClockValue(
+    nowMs =>
+      getAgeMs(receivedAtMs, nowMs) < getAgeMs(query.receivedAtMs ?? 0, nowMs),
+  );
+  return data && (isListNewer || !query.data)
+    ? {...query, data, receivedAtMs, isRestored}
+    : query;
 };
 
 /** Returns one ticket, and polls for as long as a check-in could change it. */
