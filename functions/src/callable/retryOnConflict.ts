@@ -35,7 +35,7 @@ export const retryOnConflict = async <Result>(
       }
       if (attempt === MAX_ATTEMPTS) {
         // A query that lacks its index is FAILED_PRECONDITION too, so log the cause.
-        warn(`Giving up after ${MAX_ATTEMPTS} attempts`, error);
+        warn(`The operation failed in all ${MAX_ATTEMPTS} attempts`, error);
         throw new Refusal('aborted', REFUSALS.serverBusy);
       }
       await sleep(Math.random() * BASE_BACKOFF_MS * 2 ** attempt);

@@ -65,7 +65,7 @@ export const lookUpPerson: Handler<'lookUpPerson'> = async (
       .limit(2),
   );
   if (!person || otherMatch) {
-    // A miss counts too, or guessing numbers would be free.
+    // A miss counts too, which limits the enumeration of numbers.
     await recordLookup(context, checks, []);
     throw otherMatch
       ? new Refusal('failed-precondition', REFUSALS.personAmbiguous)

@@ -18,7 +18,7 @@ export const isSameScan = (
 
 /**
  * True when `scan` was denied for an expired token and the request carries a
- * newer one. Replaying that denial would turn a rightful holder away.
+ * newer one. Replaying that denial would deny a valid token.
  */
 export const hasRefreshedToken = (
   scan: ScanDocument,
@@ -28,7 +28,7 @@ export const hasRefreshedToken = (
   credential !== null &&
   !hasExpired(credential, Date.parse(scan.scannedAt));
 
-/** Returns the verdict of `scan` again, unless its grant no longer stands. */
+/** Returns the verdict of `scan` again, unless its grant is no longer valid. */
 export const replayVerdict = (
   scan: WithId<ScanDocument>,
   subject: ScanSubject | null,

@@ -3,7 +3,7 @@ import {REFUSALS} from '@contract';
 import {readAsCaller, Refusal, type Handler} from '../callable';
 import {signToken} from './signing';
 
-/** Checks ownership alone: whether the subject is admitted is the scan's verdict. */
+/** Checks only ownership: whether the subject is admitted is the scan's verdict. */
 export const issueToken: Handler<'issueToken'> = async (context, subject) => {
   const {store, nowMs, signingSecret} = context;
   const {subjectType, subjectId} = subject;
