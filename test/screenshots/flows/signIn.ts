@@ -1,4 +1,4 @@
-import {scrollToEnd, timeOutPendingCalls, waitForSkeleton} from './steps';
+import {scrollToEnd, timeOutPendingCalls} from './steps';
 import {openPhone, type Phone} from '../../support/browser';
 import type {Flow} from '../runFlow';
 
@@ -42,9 +42,9 @@ export const captureSignInStates: Flow = async ({
   await captureState(phone, 'guest-home-end');
   await phone.tap('Sign in');
 
-  await phone.holdNextReply('getProfile');
+  const profileReply = await phone.holdNextReply('getProfile');
   await phone.signIn(officer);
-  await waitForSkeleton(phone);
+  await profileReply.waitUntilHeld();
   await captureState(phone, 'profile-loading');
   await timeOutPendingCalls(phone);
   await captureState(phone, 'profile-error', "Couldn't load your profile");

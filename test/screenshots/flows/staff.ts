@@ -9,7 +9,6 @@ import {
   openSignedInPhone,
   scrollToEnd,
   timeOutPendingCalls,
-  waitForSkeleton,
 } from './steps';
 import {
   addCheckpoint,
@@ -58,9 +57,9 @@ export const captureStaffStates: Flow = async ({
   await scrollToEnd(phone);
   await captureState(phone, 'staff-home-empty', /^This gate is not active/);
 
-  await phone.holdNextReply('listScans');
+  const historyReply = await phone.holdNextReply('listScans');
   await phone.tap('See all scans');
-  await waitForSkeleton(phone);
+  await historyReply.waitUntilHeld();
   await captureState(phone, 'history-loading');
   await timeOutPendingCalls(phone);
   await captureState(phone, 'history-error', "Couldn't load the history");

@@ -31,8 +31,8 @@ export const HolderCard = ({card, isCompact = false}: HolderCardProps) => {
   const personNumber = getPersonNumber(card).value;
   const textProps = {isCentered: isStacked, maxFontSizeMultiplier: 1.3};
   const isLongName = isLongHeading(card.fullName);
-  // Beside the photo, a long name would break in the middle of its words.
-  const isNameBelow = isLongName && !isStacked;
+  // Beside the photo, a long or enlarged name would break mid-word.
+  const isNameBelow = !isStacked && (isLongName || fontScale > 1);
   const name = (
     <AppText {...textProps} variant={isLongName ? 'heading3' : nameVariant}>
       {card.fullName}

@@ -7,6 +7,8 @@ import {CORNERS} from '../tokens';
 import {AppText} from './AppText';
 
 const CARD_ASPECT_RATIO = 4 / 5;
+/** The font size of the initials, as a fraction of the width. */
+const INITIALS_SCALE = 0.36;
 
 interface PortraitProps {
   person: {fullName: string; photoUrl: string};
@@ -51,10 +53,10 @@ export const Portrait = ({
   return (
     <View aria-hidden style={[styles.initials, frame]}>
       <AppText
-        variant={width < 64 ? 'body' : 'title'}
         weight="bold"
         color="brand"
-        allowFontScaling={false}>
+        allowFontScaling={false}
+        style={{fontSize: width * INITIALS_SCALE, lineHeight: width}}>
         {getInitials(fullName)}
       </AppText>
     </View>
