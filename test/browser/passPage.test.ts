@@ -3,9 +3,13 @@ import {
   addTicketHolder,
   createTestCampus,
 } from '../support/backend';
-import {openPage, waitFor} from '../support/browser';
+import {
+  advanceTime,
+  openPage,
+  SMALL_VIEWPORT,
+  waitFor,
+} from '../support/browser';
 
-const SMALL_PHONE = {width: 320, height: 568};
 const COUNTDOWN = /^New code in \d+ s$/;
 
 let campus;
@@ -27,22 +31,6 @@ const addSharedPass = async (label = 'Grandma Rose') => {
   const pass = await campus.addPass(holder.student, holder.ticket, label);
   return {...holder, pass};
 };
-
-const elapseSeconds = async (guest, seconds) => {
-  campus.clock.advanceSeconds(seconds);
-  await guest.fastForward(seconds * 1000);
-};
-
-const waitForNewCode = (guest, previousCode) =>
-  waitFor(async () => {
-    const code = await guest.readQrCode();
-    expect(code).not.toBe(previousCode);
-    return code;
-  });
-
-/** Moves the page's wall clock and leaves its monotonic clock alone. */
-const shiftWallClock = async ({page}, shiftMs) =>
-  page.clock.setSystemTime((await page.evaluate('Date.now()')) + shiftMs);
 
 const getHorizontalOverflow = ({page}) =>
   page.evaluate('document.documentElement.scrollWidth - window.innerWidth');
@@ -67,10 +55,10 @@ test('shows the pass in campus time, on a phone in another time zone', async () 
 test('its QR code admits the guest, and the page then says so', async () => {
   const {pass} = await addSharedPass();
   const {scanText} = await addCheckpoint(campus, 'Gate 2');
-  const guest = await openPage(pass.link, {viewport: SMALL_PHONE});
+  const guest = await openPage(pass.link, {viewport: SMALL_VIEWPORT});
 
   const verdict = await scanText(await guest.readQrCode());
-  await elapseSeconds(guest, 30);
+  await advanceTime(campus, guest, {seconds: 30});
 
   expect(verdict).toMatchObject({
     result: 'granted',
@@ -85,9 +73,9 @@ test('rotates the code after 30 seconds', async () => {
   const guest = await openPage(pass.link);
   const firstCode = await guest.readQrCode();
 
-  await elapseSeconds(guest, 30);
+  await advanceTime(campus, guest, {seconds: 30});
 
-  await waitForNewCode(guest, firstCode);
+  await guest.readNextQrCode(firstCode);
   await guest.expectText(/^New code in (30|2\d) s$/);
 });
 
@@ -96,13 +84,13 @@ test("keeps counting down when the phone's clock jumps by a day", async () => {
   const guest = await openPage(pass.link);
   await guest.expectText(COUNTDOWN);
 
-  await shiftWallClock(guest, 86_400_000);
+  await guest.shiftWallClock(86_400_000);
   await guest.page.clock.runFor(1000);
 
   expect(await guest.readText()).toMatch(/New code in [12]\d s/);
 });
 
-test('hides the old code on waking, until a new one arrives', async () => {
+test('hides the old code when the page becomes visible again, until a new one arrives', async () => {
   const {pass} = await addSharedPass();
   const guest = await openPage(pass.link);
   const oldCode = await guest.readQrCode();
@@ -112,7 +100,7 @@ test('hides the old code on waking, until a new one arrives', async () => {
   });
 
   campus.clock.advanceSeconds(600);
-  await shiftWallClock(guest, 600_000);
+  await guest.shiftWallClock(600_000);
   await guest.page.evaluate(
     "document.dispatchEvent(new Event('visibilitychange'))",
   );
@@ -121,7 +109,7 @@ test('hides the old code on waking, until a new one arrives', async () => {
   expect(await guest.page.getByRole('img').count()).toBe(0);
   await waitFor(() => expect(heldRoutes).toHaveLength(1));
   await heldRoutes[0].continue();
-  await waitForNewCode(guest, oldCode);
+  await guest.readNextQrCode(oldCode);
 });
 
 test('marks a code that expired offline, and renews it when the network returns', async () => {
@@ -131,12 +119,12 @@ test('marks a code that expired offline, and renews it when the network returns'
 
   await guest.page.context().setOffline(true);
   await guest.expectText('You are offline');
-  await elapseSeconds(guest, 61);
+  await advanceTime(campus, guest, {seconds: 61});
   await guest.expectText('offline – may be refused');
   expect(await guest.readQrCode()).toBe(oldCode);
 
   await guest.page.context().setOffline(false);
-  await waitForNewCode(guest, oldCode);
+  await guest.readNextQrCode(oldCode);
   await guest.expectNoText(/offline/);
 });
 
@@ -169,7 +157,7 @@ test.each(['<b>Gran</b> & "Pa"', '祖母'.repeat(20), 'جدتي'.repeat(10)])(
   async label => {
     const {pass} = await addSharedPass(label);
 
-    const guest = await openPage(pass.link, {viewport: SMALL_PHONE});
+    const guest = await openPage(pass.link, {viewport: SMALL_VIEWPORT});
 
     await guest.expectText(label);
     expect(await getHorizontalOverflow(guest)).toBe(0);

@@ -101,9 +101,7 @@ test("an officer scans the other phone's ID, logs the entry and sees the counts 
   await officerPhone.tap('Scan next');
   await officerPhone.tap('Back');
 
-  for (const name of ['Total: 1', 'Valid: 1', 'Invalid: 0']) {
-    await officerPhone.frame.getByRole('group', {name, exact: true}).waitFor();
-  }
+  await officerPhone.expectFigures('Total: 1', 'Valid: 1', 'Invalid: 0');
 });
 
 test('the Offline switch disconnects only its own phone', async () => {

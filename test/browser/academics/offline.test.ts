@@ -1,5 +1,4 @@
 import {openStudentApp} from './openStudentApp';
-import {waitFor} from '../../support/browser';
 
 const CACHED_TEXTS_BY_PATH = {
   home: 'Distributed Systems',
@@ -11,9 +10,7 @@ const CACHED_TEXTS_BY_PATH = {
 
 test('shows each screen from the cache after a cold start offline', async () => {
   const app = await openStudentApp('home');
-  await waitFor(async () =>
-    expect(JSON.stringify(await app.readStorage())).toContain('Compilers'),
-  );
+  await app.waitUntilStored('getProfile');
 
   await app.restartApp({isOnline: false});
   await app.expectText('Maya Okafor');

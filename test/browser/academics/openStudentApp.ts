@@ -1,7 +1,7 @@
 import {enrollStudent} from './enrollStudent';
 import {FALL_TERM, SPRING_TERM, type TermData} from './transcripts';
-import {createTestCampus, type TestCampus} from '../../support/backend';
-import {openPhone, type PhoneOptions} from '../../support/browser';
+import {createAutoClosedCampus} from '../../support/backend/createAutoClosedCampus';
+import {advanceTime, openPhone, type PhoneOptions} from '../../support/browser';
 
 /** A Thursday, 25 minutes before that day's first class in `SPRING_TERM`. */
 const DEFAULT_TIME = '2027-04-01T08:35:00Z';
@@ -12,10 +12,6 @@ interface StudentAppOptions extends PhoneOptions {
   fullName?: string;
   terms?: TermData[];
 }
-
-const openCampuses: TestCampus[] = [];
-
-afterAll(() => Promise.all(openCampuses.map(campus => campus.close())));
 
 /** Signs in as a student who is enrolled in `terms`, on `lanyard://<path>`. */
 export const openStudentApp = async (
@@ -28,8 +24,7 @@ export const openStudentApp = async (
     ...phoneOptions
   }: StudentAppOptions = {},
 ) => {
-  const campus = await createTestCampus({now, timeZone: campusTimeZone});
-  openCampuses.push(campus);
+  const campus = await createAutoClosedCampus({now, timeZone: campusTimeZone});
   const student = await campus.addStudent({fullName});
   const [phone] = await Promise.all([
     openPhone({
@@ -61,12 +56,6 @@ export const openStudentApp = async (
         texts.map(text => section.getByText(text, {exact: true}).waitFor()),
       );
     },
-    /** Each name has the form "GPA: 3.50". */
-    expectFigures: (...names: string[]) =>
-      Promise.all(names.map(name => getByRole('group', name).waitFor())),
-    advanceMinutes: async (minuteCount: number) => {
-      campus.clock.advanceSeconds(minuteCount * 60);
-      await phone.fastForward(minuteCount * 60_000);
-    },
+    advanceMinutes: (minutes: number) => advanceTime(campus, phone, {minutes}),
   };
 };

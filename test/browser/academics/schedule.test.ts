@@ -1,8 +1,6 @@
 import {openStudentApp} from './openStudentApp';
 import {createChoirTerm, createSession} from './transcripts';
-import {waitFor} from '../../support/browser';
-
-const SMALL_PHONE = {width: 320, height: 568};
+import {SMALL_VIEWPORT, waitFor} from '../../support/browser';
 
 describe('the week grid', () => {
   test('shows the course, time, type and room of a class', async () => {
@@ -19,7 +17,7 @@ describe('the week grid', () => {
   });
 
   test('shows two classes on Friday 14:00–15:50 side by side', async () => {
-    const app = await openStudentApp('schedule', {viewport: SMALL_PHONE});
+    const app = await openStudentApp('schedule', {viewport: SMALL_VIEWPORT});
 
     await waitFor(async () => {
       const left = await app.getControl(/^CS 412.*Friday 14:00/).boundingBox();
@@ -28,7 +26,7 @@ describe('the week grid', () => {
         .boundingBox();
       expect(right.y).toBe(left.y);
       expect(right.x).toBeCloseTo(left.x + left.width, 0);
-      expect(right.x + right.width).toBeCloseTo(SMALL_PHONE.width, 0);
+      expect(right.x + right.width).toBeCloseTo(SMALL_VIEWPORT.width, 0);
     });
   });
 
@@ -93,13 +91,13 @@ describe('the week grid', () => {
 
   test('opens with today in view when it is wider than the screen', async () => {
     const app = await openStudentApp('schedule', {
-      viewport: SMALL_PHONE,
+      viewport: SMALL_VIEWPORT,
       textScale: 2,
     });
 
     await waitFor(async () => {
       const {x, width} = await app.getByRole('heading', 'Today').boundingBox();
-      expect(x + width).toBeCloseTo(SMALL_PHONE.width, 0);
+      expect(x + width).toBeCloseTo(SMALL_VIEWPORT.width, 0);
     });
   });
 });

@@ -1,11 +1,7 @@
 import {REFUSALS} from '@contract';
 
 import {bookSlot, createScenario, expectSlot} from './scenario';
-
-const advanceMinutes = async (campus, phone, minuteCount) => {
-  campus.clock.advanceSeconds(minuteCount * 60);
-  await phone.fastForward(minuteCount * 60_000);
-};
+import {advanceTime} from '../../support/browser';
 
 describe('a New York campus on a Los Angeles phone', () => {
   const openCourtsAt = async now => {
@@ -56,7 +52,7 @@ test('the days roll over at campus midnight', async () => {
   });
   const phone = await openCourts();
 
-  await advanceMinutes(campus, phone, 5);
+  await advanceTime(campus, phone, {minutes: 5});
 
   await phone.getControl('Tuesday 21 May').waitFor();
   expect(await phone.getControl('Today, Wednesday 15 May').isChecked()).toBe(
@@ -79,7 +75,7 @@ test('a slot that starts during its confirmation cannot be booked', async () => 
   const phone = await openCourts();
   await phone.tap('11:00, free');
 
-  await advanceMinutes(campus, phone, 40);
+  await advanceTime(campus, phone, {minutes: 40});
 
   await phone.expectText(REFUSALS.slotStarted);
   await phone.expectNoText('Confirm booking');
@@ -90,7 +86,7 @@ test('a booking that has started is not counted and cannot be cancelled', async 
   await addBooking(11);
   const phone = await openCourts();
 
-  await advanceMinutes(campus, phone, 40);
+  await advanceTime(campus, phone, {minutes: 40});
 
   await phone.expectText('Now', '0 of 2 bookings');
   await phone.expectNoText('Cancel');

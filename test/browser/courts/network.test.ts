@@ -4,7 +4,6 @@ import {
   createScenario,
   expectSlot,
 } from './scenario';
-import {waitFor} from '../../support/browser';
 
 const CONNECTION_MESSAGE = "Can't reach the server, try again";
 
@@ -13,9 +12,7 @@ describe('offline', () => {
     const {addBooking, openCourts} = await createScenario();
     await addBooking(14);
     const phone = await openCourts();
-    await waitFor(async () =>
-      expect(JSON.stringify(await phone.readStorage())).toContain('getSlots'),
-    );
+    await phone.waitUntilStored('getSlots');
 
     await phone.restartApp({isOnline: false, initialUrl: 'lanyard://courts'});
 

@@ -1,15 +1,10 @@
-import {createTestCampus, type TestCampus} from '../../support/backend';
+import type {TestCampusOptions} from '../../support/backend';
+import {createAutoClosedCampus} from '../../support/backend/createAutoClosedCampus';
 import {openPhone, type Phone, type PhoneOptions} from '../../support/browser';
 
-let campus: TestCampus;
-
-afterEach(() => campus.close());
-
 /** Creates a campus with a student and a court that is open from 08:00 to 22:00. */
-export const createScenario = async (
-  campusOptions?: Parameters<typeof createTestCampus>[0],
-) => {
-  campus = await createTestCampus({
+export const createScenario = async (campusOptions?: TestCampusOptions) => {
+  const campus = await createAutoClosedCampus({
     now: '2030-05-14T10:20:00Z',
     ...campusOptions,
   });

@@ -1,8 +1,8 @@
-import {createShift} from './shift';
+import {createScenario} from './scenario';
 import {waitFor} from '../../support/browser';
 
 test('a code that stays in view makes one scan, also after it rotates', async () => {
-  const {campus, ticket, openScanner} = await createShift();
+  const {campus, ticket, openScanner} = await createScenario();
   const phone = await openScanner();
   await phone.showQrCodeToCamera(campus.signToken('ticket', ticket));
   await phone.expectText('Granted');
@@ -16,7 +16,7 @@ test('a code that stays in view makes one scan, also after it rotates', async ()
 });
 
 test('"Scan it again" scans the code that stayed in view', async () => {
-  const {campus, ticket, openScanner} = await createShift();
+  const {campus, ticket, openScanner} = await createScenario();
   const phone = await openScanner();
   await phone.showQrCodeToCamera(campus.signToken('ticket', ticket));
   await phone.tap('Scan next');
@@ -31,7 +31,7 @@ test('"Scan it again" scans the code that stayed in view', async () => {
 });
 
 test('scans at the gate that was chosen in the header', async () => {
-  const {campus, student, openScanner, readScans} = await createShift();
+  const {campus, student, openScanner, readScans} = await createScenario();
   const phone = await openScanner();
 
   await phone.tap('Gate 1, change gate');
@@ -42,7 +42,7 @@ test('scans at the gate that was chosen in the header', async () => {
 });
 
 test('the torch stays on until the scanner is left', async () => {
-  const {openScanner} = await createShift();
+  const {openScanner} = await createScenario();
   const phone = await openScanner();
   const expectTorch = (isTorchOn: boolean) =>
     waitFor(async () =>
@@ -57,7 +57,7 @@ test('the torch stays on until the scanner is left', async () => {
 });
 
 test('a denied permission shows an explanation and a button that opens Settings', async () => {
-  const {openScanner} = await createShift();
+  const {openScanner} = await createScenario();
   const phone = await openScanner({cameraStatus: 'denied'});
 
   await phone.expectText('Camera access is off', /needs the camera/);
@@ -67,7 +67,7 @@ test('a denied permission shows an explanation and a button that opens Settings'
 });
 
 test('scanning resumes when a declined permission is granted in Settings', async () => {
-  const {campus, student, openScanner} = await createShift();
+  const {campus, student, openScanner} = await createScenario();
   const phone = await openScanner({
     cameraStatus: 'undetermined',
     cameraPromptAnswer: 'denied',
@@ -81,7 +81,7 @@ test('scanning resumes when a declined permission is granted in Settings', async
 });
 
 test('a phone without a camera says so and offers manual entry', async () => {
-  const {openScanner} = await createShift();
+  const {openScanner} = await createScenario();
 
   const phone = await openScanner({cameraStatus: 'unavailable'});
 

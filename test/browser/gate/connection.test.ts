@@ -1,9 +1,9 @@
-import {createShift, RED, SLATE} from './shift';
+import {createScenario, RED, SLATE} from './scenario';
 
 const NO_CONNECTION = 'No connection – cannot verify';
 
 test('an offline scan cannot be verified, and is not sent later', async () => {
-  const {campus, student, openScanner, readScans} = await createShift();
+  const {campus, student, openScanner, readScans} = await createScenario();
   const phone = await openScanner();
   await phone.setOnline(false);
   await phone.expectText('Offline. Scanning needs a connection.');
@@ -21,7 +21,7 @@ test('an offline scan cannot be verified, and is not sent later', async () => {
 });
 
 test('Try again after a dropped reply grants once, also minutes later', async () => {
-  const {campus, ticket, openScanner, readScans} = await createShift();
+  const {campus, ticket, openScanner, readScans} = await createScenario();
   const phone = await openScanner();
   await phone.dropNextReply('verifyScan');
   await phone.scanCode(campus.signToken('ticket', ticket));
@@ -35,7 +35,7 @@ test('Try again after a dropped reply grants once, also minutes later', async ()
 });
 
 test("a ticket's next code gets the verdict whose reply was dropped", async () => {
-  const {campus, ticket, openScanner, readScans} = await createShift();
+  const {campus, ticket, openScanner, readScans} = await createScenario();
   const phone = await openScanner();
   await phone.dropNextReply('verifyScan');
   await phone.scanCode(campus.signToken('ticket', ticket));
@@ -49,7 +49,7 @@ test("a ticket's next code gets the verdict whose reply was dropped", async () =
 });
 
 test("a grant that arrives after the timeout does not replace the next person's denial", async () => {
-  const {campus, student, openScanner} = await createShift();
+  const {campus, student, openScanner} = await createScenario();
   const phone = await openScanner();
   const lateReply = await phone.holdNextReply('verifyScan');
   await phone.showQrCodeToCamera(campus.signToken('user', student));

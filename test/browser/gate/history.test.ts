@@ -1,15 +1,17 @@
-import {createShift} from './shift';
+import {createScenario} from './scenario';
 import {waitFor, type Phone} from '../../support/browser';
 
 /** The oldest scan is a granted ticket, and the invalid scans follow it. */
 const openHistory = async (invalidScanCount: number) => {
-  const shift = await createShift();
-  await shift.recordScan(shift.campus.signToken('ticket', shift.ticket));
-  await shift.recordInvalidScans(invalidScanCount);
-  const phone = await shift.openHome();
+  const scenario = await createScenario();
+  await scenario.recordScan(
+    scenario.campus.signToken('ticket', scenario.ticket),
+  );
+  await scenario.recordInvalidScans(invalidScanCount);
+  const phone = await scenario.openHome();
   await phone.tap('See all scans');
   await phone.expectText('Scan history', /^(Granted|Denied) · /);
-  return {...shift, phone};
+  return {...scenario, phone};
 };
 
 const scrollToText = (phone: Phone, text: string) =>

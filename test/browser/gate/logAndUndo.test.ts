@@ -1,10 +1,10 @@
-import {createShift, SLATE} from './shift';
+import {createScenario, SLATE} from './scenario';
 
 const openGrantedTicket = async () => {
-  const shift = await createShift();
-  const phone = await shift.openScanner();
-  await phone.scanCode(shift.campus.signToken('ticket', shift.ticket));
-  return {...shift, phone};
+  const scenario = await createScenario();
+  const phone = await scenario.openScanner();
+  await phone.scanCode(scenario.campus.signToken('ticket', scenario.ticket));
+  return {...scenario, phone};
 };
 
 test('Log entry can be used once', async () => {

@@ -1,13 +1,13 @@
 import {LIMITS, REFUSALS} from '@contract';
 import {deriveOfficerDayId} from '@functions/store';
 
-import {createShift} from './shift';
+import {createScenario} from './scenario';
 
 const openManualEntry = async () => {
-  const shift = await createShift();
-  const phone = await shift.openScanner();
+  const scenario = await createScenario();
+  const phone = await scenario.openScanner();
   await phone.tap('Manual entry');
-  return {...shift, phone};
+  return {...scenario, phone};
 };
 
 test('admits an ID by student number, and marks the scan as manual', async () => {

@@ -1,11 +1,11 @@
-import {createShift} from './shift';
+import {createScenario} from './scenario';
 
 const openHomeWithOneScan = async (now: string) => {
-  const shift = await createShift({timeZone: 'America/New_York', now});
-  await shift.recordInvalidScans(1);
-  const phone = await shift.openHome({timeZone: 'Asia/Tokyo'});
+  const scenario = await createScenario({timeZone: 'America/New_York', now});
+  await scenario.recordInvalidScans(1);
+  const phone = await scenario.openHome({timeZone: 'Asia/Tokyo'});
   await phone.expectCounts({total: 1, valid: 0, invalid: 1});
-  return {...shift, phone};
+  return {...scenario, phone};
 };
 
 test.each([

@@ -1,5 +1,5 @@
 import type {TestCampus} from '../../support/backend';
-import {openPhone, waitFor, type PhoneOptions} from '../../support/browser';
+import {advanceTime, openPhone, type PhoneOptions} from '../../support/browser';
 
 type ScanCounts = Record<'total' | 'valid' | 'invalid', number>;
 
@@ -14,19 +14,13 @@ export const openOfficerPhone = async (
   });
   const scanResult = phone.page.getByTestId('scan-result');
 
-  const waitUntilStored = (keyPart: string) =>
-    waitFor(async () =>
-      expect(Object.keys(await phone.readStorage()).join()).toContain(keyPart),
-    );
-
   return {
     ...phone,
-    waitUntilStored,
 
     chooseFirstGate: async (name: string) => {
       await phone.tap(/^Choose a gate/);
       await phone.tap(name);
-      await waitUntilStored('gateId');
+      await phone.waitUntilStored('gateId');
     },
 
     /** Shows `text` as a QR code until a result appears. */
@@ -42,22 +36,18 @@ export const openOfficerPhone = async (
       await phone.tap('Look up');
     },
 
-    /** Advances the server's clock and the phone's together. */
-    advanceMinutes: async (minutes: number) => {
-      campus.clock.advanceSeconds(minutes * 60);
-      await phone.fastForward(minutes * 60_000);
-    },
+    advanceMinutes: (minutes: number) => advanceTime(campus, phone, {minutes}),
 
     getResultColor: () =>
       scanResult.evaluate(
         element => window.getComputedStyle(element).backgroundColor,
       ),
 
-    expectCounts: async (counts: ScanCounts) => {
-      for (const [label, count] of Object.entries(counts)) {
-        const name = new RegExp(`^${label}: ${count}$`, 'i');
-        await phone.page.getByRole('group', {name}).waitFor();
-      }
-    },
+    expectCounts: ({total, valid, invalid}: ScanCounts) =>
+      phone.expectFigures(
+        `Total: ${total}`,
+        `Valid: ${valid}`,
+        `Invalid: ${invalid}`,
+      ),
   };
 };

@@ -1,7 +1,7 @@
-import {createShift} from './shift';
+import {createScenario} from './scenario';
 
 test('a new officer has zero counts and an empty list', async () => {
-  const {openHome} = await createShift();
+  const {openHome} = await createScenario();
 
   const phone = await openHome();
 
@@ -10,7 +10,7 @@ test('a new officer has zero counts and an empty list', async () => {
 });
 
 test("the staff card's code is granted at a gate", async () => {
-  const {openHome, recordScan} = await createShift();
+  const {openHome, recordScan} = await createScenario();
   const phone = await openHome();
 
   const verdict = await recordScan(await phone.readQrCode());
@@ -22,7 +22,7 @@ test("the staff card's code is granted at a gate", async () => {
 });
 
 test('the card opens the Staff ID', async () => {
-  const {openHome} = await createShift();
+  const {openHome} = await createScenario();
   const phone = await openHome();
 
   await phone.tap(/Staff card/);
@@ -32,7 +32,7 @@ test('the card opens the Staff ID', async () => {
 });
 
 test('the photo opens Profile', async () => {
-  const {officer, openHome} = await createShift();
+  const {officer, openHome} = await createScenario();
   const phone = await openHome();
 
   await phone.tap('Your profile');
@@ -41,7 +41,7 @@ test('the photo opens Profile', async () => {
 });
 
 test('lists the quick links for staff', async () => {
-  const {campus, openHome} = await createShift();
+  const {campus, openHome} = await createScenario();
   await campus.addLink({label: 'Self service', audience: 'staff'});
   await campus.addLink({label: 'Support', audience: 'all'});
 
@@ -52,7 +52,7 @@ test('lists the quick links for staff', async () => {
 
 test('lists only the 20 most recent scans', async () => {
   const {campus, student, openHome, recordScan, recordInvalidScans} =
-    await createShift();
+    await createScenario();
   await recordScan(campus.signToken('user', student));
   await recordInvalidScans(20);
 
@@ -64,7 +64,7 @@ test('lists only the 20 most recent scans', async () => {
 });
 
 test('the chosen gate is kept across a restart', async () => {
-  const {openHome} = await createShift();
+  const {openHome} = await createScenario();
   const phone = await openHome();
   await phone.chooseFirstGate('Gate 2');
 
@@ -74,7 +74,7 @@ test('the chosen gate is kept across a restart', async () => {
 });
 
 test('an inactive gate is marked in the list and once chosen', async () => {
-  const {otherGate, openHome} = await createShift();
+  const {otherGate, openHome} = await createScenario();
   await otherGate.update({active: false});
   const phone = await openHome();
 
@@ -84,7 +84,7 @@ test('an inactive gate is marked in the list and once chosen', async () => {
 });
 
 test('asks for a gate again when the saved one no longer exists', async () => {
-  const {campus, otherGate, openHome} = await createShift();
+  const {campus, otherGate, openHome} = await createScenario();
   const phone = await openHome();
   await phone.chooseFirstGate('Gate 2');
   await campus.store.gates.doc(otherGate.id).delete();
@@ -97,7 +97,7 @@ test('asks for a gate again when the saved one no longer exists', async () => {
 });
 
 test('a suspended officer is told, and has no Scan button', async () => {
-  const {officer, openHome} = await createShift();
+  const {officer, openHome} = await createScenario();
   await officer.update({isSuspended: true});
 
   const phone = await openHome();

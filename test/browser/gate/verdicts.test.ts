@@ -1,8 +1,8 @@
-import {createShift, GREEN, RED, SLATE} from './shift';
+import {createScenario, GREEN, RED, SLATE} from './scenario';
 import {openPhone} from '../../support/browser';
 
 test("grants the ID on a student's screen, and the total and valid counts rise", async () => {
-  const {campus, student, photo, openScanner} = await createShift();
+  const {campus, student, photo, openScanner} = await createScenario();
   const studentPhone = await openPhone({functionsPort: campus.functionsPort});
   const phone = await openScanner();
   await studentPhone.signIn(student);
@@ -22,7 +22,7 @@ test("grants the ID on a student's screen, and the total and valid counts rise",
 });
 
 test('denies a ticket for an ended event, and the invalid count rises', async () => {
-  const {campus, event, ticket, openScanner} = await createShift();
+  const {campus, event, ticket, openScanner} = await createScenario();
   await event.update({endsAt: campus.clock.getInstantInHours(-0.5)});
   const phone = await openScanner();
 
@@ -37,7 +37,7 @@ test('denies a ticket for an ended event, and the invalid count rises', async ()
 });
 
 test('shows a ticket with its event and holder after a single call', async () => {
-  const {campus, ticket, openScanner} = await createShift();
+  const {campus, ticket, openScanner} = await createScenario();
   const phone = await openScanner();
   const earlierCallCount = phone.listCalls().length;
 
@@ -55,7 +55,7 @@ test('shows a ticket with its event and holder after a single call', async () =>
 });
 
 test("shows a guest's label as typed, with the host's name and no photo", async () => {
-  const {campus, student, event, ticket, openScanner} = await createShift();
+  const {campus, student, event, ticket, openScanner} = await createScenario();
   const labels = ['<b>Gran</b> & "Pa"', '奶'.repeat(40), 'ج'.repeat(40)];
   await event.update({maxGuestsPerTicket: labels.length});
   const phone = await openScanner();
@@ -72,7 +72,7 @@ test("shows a guest's label as typed, with the host's name and no photo", async 
 
 test('says when and where a guest checked in before', async () => {
   const {campus, student, ticket, otherGate, openScanner, recordScan} =
-    await createShift();
+    await createScenario();
   const pass = await campus.addPass(student, ticket);
   const phone = await openScanner();
   campus.clock.setTime('2030-05-14T10:05:00Z');
@@ -87,7 +87,7 @@ test('says when and where a guest checked in before', async () => {
 
 test('grants an ID that another gate has just scanned, with a warning', async () => {
   const {campus, student, otherGate, openScanner, recordScan} =
-    await createShift();
+    await createScenario();
   const phone = await openScanner();
   const token = campus.signToken('user', student);
   await recordScan(token, otherGate.id);
@@ -98,7 +98,7 @@ test('grants an ID that another gate has just scanned, with a warning', async ()
 });
 
 test('warns when a holder has no photo on file', async () => {
-  const {campus, openScanner} = await createShift();
+  const {campus, openScanner} = await createScenario();
   const colleague = await campus.addStaff({fullName: 'Priya Nair'});
   const phone = await openScanner();
 
@@ -108,7 +108,7 @@ test('warns when a holder has no photo on file', async () => {
 });
 
 test('counts any text without a valid signature as an invalid code', async () => {
-  const {campus, student, openScanner} = await createShift();
+  const {campus, student, openScanner} = await createScenario();
   const alteredToken = campus.signToken('user', student).replace('v1', 'v2');
   const texts = [alteredToken, '', 'https://example.edu', 'A'.repeat(4096)];
   const phone = await openScanner();
@@ -124,7 +124,7 @@ test('counts any text without a valid signature as an invalid code', async () =>
 });
 
 test("does not present the officer's own suspension as the holder's", async () => {
-  const {campus, officer, student, openScanner} = await createShift();
+  const {campus, officer, student, openScanner} = await createScenario();
   const phone = await openScanner();
   await officer.update({isSuspended: true});
 
@@ -136,7 +136,7 @@ test("does not present the officer's own suspension as the holder's", async () =
 
 test("closes the scanner when the officer's role changes to student", async () => {
   const {campus, officer, student, openScanner, readScans} =
-    await createShift();
+    await createScenario();
   const phone = await openScanner();
   await officer.update({role: 'student'});
 

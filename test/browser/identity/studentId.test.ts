@@ -1,5 +1,10 @@
 import {createTestCampus} from '../../support/backend';
-import {openPhone, waitFor} from '../../support/browser';
+import {
+  advanceTime,
+  openPhone,
+  SMALL_VIEWPORT,
+  waitFor,
+} from '../../support/browser';
 
 const OFFLINE_LABEL = 'offline – may be refused';
 const FULL_COUNTDOWN = /^New code in (30|2\d) s$/;
@@ -19,18 +24,6 @@ const openIdScreen = async (phoneOptions = {}) => {
   await phone.tap('ID');
   return phone.readQrCode();
 };
-
-const advanceTime = async durationMs => {
-  campus.clock.advanceSeconds(durationMs / 1000);
-  await phone.fastForward(durationMs);
-};
-
-const waitForNewToken = oldToken =>
-  waitFor(async () => {
-    const token = await phone.readQrCode();
-    expect(token).not.toBe(oldToken);
-    return token;
-  });
 
 const verifyToken = async token => {
   const [officer, gate] = await Promise.all([
@@ -68,7 +61,7 @@ describe('the card', () => {
   });
 
   test('shows a scannable code at 320×568', async () => {
-    const token = await openIdScreen({viewport: {width: 320, height: 568}});
+    const token = await openIdScreen({viewport: SMALL_VIEWPORT});
     expect(await verifyToken(token)).toBe('granted');
   });
 
@@ -87,8 +80,8 @@ describe('the card', () => {
 describe('rotation', () => {
   test('after 30 seconds the code changes and the countdown resets', async () => {
     const firstToken = await openIdScreen();
-    await advanceTime(30_000);
-    await waitForNewToken(firstToken);
+    await advanceTime(campus, phone, {seconds: 30});
+    await phone.readNextQrCode(firstToken);
     await phone.expectText(FULL_COUNTDOWN);
     expect(phone.listCalls('issueToken')).toHaveLength(2);
   });
@@ -100,8 +93,8 @@ describe('rotation', () => {
     test('stops the token requests', async () => {
       await openIdScreen();
       await leaveIdScreen();
-      await advanceTime(2 * MINUTE_MS);
-      await advanceTime(2 * MINUTE_MS);
+      await advanceTime(campus, phone, {minutes: 2});
+      await advanceTime(campus, phone, {minutes: 2});
       expect(phone.listCalls('issueToken')).toHaveLength(1);
     });
 
@@ -125,7 +118,9 @@ describe('rotation', () => {
     expect(await phone.page.getByTestId('qr-code').count()).toBe(0);
 
     await heldReply.release();
-    expect(await verifyToken(await waitForNewToken(oldToken))).toBe('granted');
+    expect(await verifyToken(await phone.readNextQrCode(oldToken))).toBe(
+      'granted',
+    );
   });
 });
 
@@ -144,7 +139,7 @@ describe("the phone's clock", () => {
     async clockSkewMs => {
       const token = await openIdScreen();
       await phone.setClockSkew(clockSkewMs);
-      await advanceTime(11_000);
+      await advanceTime(campus, phone, {seconds: 11});
       await phone.expectText(/^New code in 1\d s$/);
       expect(await phone.readQrCode()).toBe(token);
     },
@@ -155,10 +150,10 @@ describe('offline', () => {
   test('the last code stays, marked once it has expired', async () => {
     const token = await openIdScreen();
     await phone.setOnline(false);
-    await advanceTime(35_000);
+    await advanceTime(campus, phone, {seconds: 35});
     await phone.expectText(/^Valid for \d+ s$/);
 
-    await advanceTime(25_000);
+    await advanceTime(campus, phone, {seconds: 25});
 
     await phone.expectText(OFFLINE_LABEL);
     expect(await phone.readQrCode()).toBe(token);
@@ -167,12 +162,14 @@ describe('offline', () => {
   test('a fresh code appears with no tap when the network returns', async () => {
     const oldToken = await openIdScreen();
     await phone.setOnline(false);
-    await advanceTime(2 * MINUTE_MS);
+    await advanceTime(campus, phone, {minutes: 2});
     await phone.expectText(OFFLINE_LABEL);
 
     await phone.setOnline(true);
 
-    expect(await verifyToken(await waitForNewToken(oldToken))).toBe('granted');
+    expect(await verifyToken(await phone.readNextQrCode(oldToken))).toBe(
+      'granted',
+    );
   });
 
   test.each([

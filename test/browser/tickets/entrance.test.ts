@@ -34,7 +34,7 @@ test('a ticket for an ended event is denied and counted as invalid', async () =>
   await scanner.expectText('Denied', 'Event has ended');
   await scanner.tap('Scan next');
   await scanner.tap('Back');
-  await scanner.page.getByRole('group', {name: 'Invalid: 1'}).waitFor();
+  await scanner.expectFigures('Invalid: 1');
 });
 
 test('a shared link admits a guest with no account exactly once', async () => {

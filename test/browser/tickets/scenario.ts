@@ -1,25 +1,16 @@
 import type {EventDocument} from '@functions/store';
 
-import {
-  addTicketHolder,
-  createTestCampus,
-  type TestCampus,
-} from '../../support/backend';
+import {addTicketHolder} from '../../support/backend';
+import {createAutoClosedCampus} from '../../support/backend/createAutoClosedCampus';
 import {openPhone, type Phone, type PhoneOptions} from '../../support/browser';
 
 export const LABEL_FIELD = 'Guest label (optional)';
-
-let campus: TestCampus;
-
-beforeEach(async () => {
-  campus = await createTestCampus({now: '2030-05-14T10:00:00Z'});
-});
-afterEach(() => campus.close());
 
 /** Adds a student with a ticket. By default its event is under way and allows two guests. */
 export const createScenario = async (
   eventOverrides?: Partial<EventDocument>,
 ) => {
+  const campus = await createAutoClosedCampus({now: '2030-05-14T10:00:00Z'});
   const {student, ticket} = await addTicketHolder(campus, eventOverrides);
 
   const openLink = async (initialUrl: string, options?: PhoneOptions) => {

@@ -6,7 +6,7 @@ import {
   submitNewPass,
 } from './scenario';
 import {addCheckpoint} from '../../support/backend';
-import {openPage} from '../../support/browser';
+import {advanceTime, openPage} from '../../support/browser';
 
 const expectSharingDisabled = async (phone, reason) => {
   await phone.expectText(reason);
@@ -38,8 +38,7 @@ describe('Share pass is disabled', () => {
     });
     const phone = await openDetail();
 
-    campus.clock.advanceSeconds(600);
-    await phone.fastForward(600_000);
+    await advanceTime(campus, phone, {minutes: 10});
 
     await expectSharingDisabled(phone, 'Event has ended');
   });

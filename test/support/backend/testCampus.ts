@@ -20,7 +20,7 @@ import {generateId} from './saveDocument';
 import {serveFunctions} from './serveFunctions';
 import {PROJECT_ID} from '../../../dev/emulators/settings';
 
-interface TestCampusOptions {
+export interface TestCampusOptions {
   timeZone?: string;
   now?: Instant;
 }

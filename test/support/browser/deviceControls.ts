@@ -1,6 +1,9 @@
+import assert from 'node:assert';
+
 import type {Page} from 'playwright-core';
 
 import {drawQrCode} from './qrCodes';
+import {waitFor} from './waitFor';
 import type {DeviceState} from '../../../dev/preview/phone/device';
 
 /** Controls and reads the stand-ins of the phone in `page`. */
@@ -24,6 +27,12 @@ export const createDeviceControls = (page: Page) => {
         }),
       `data:image/png;base64,${png.toString('base64')}`,
     );
+
+  const readStorage = () =>
+    page.evaluate(async () => {
+      const {storage} = window.device;
+      return storage.getMany(await storage.getAllKeys());
+    });
 
   return {
     getDeviceState,
@@ -49,10 +58,15 @@ export const createDeviceControls = (page: Page) => {
       return url;
     },
 
-    readStorage: () =>
-      page.evaluate(async () => {
-        const {storage} = window.device;
-        return storage.getMany(await storage.getAllKeys());
+    readStorage,
+    /** Waits until a storage key contains `keyPart`. */
+    waitUntilStored: (keyPart: string) =>
+      waitFor(async () => {
+        const keys = Object.keys(await readStorage());
+        assert(
+          keys.some(key => key.includes(keyPart)),
+          `No storage key contains "${keyPart}"`,
+        );
       }),
     writeStorage: (entries: Record<string, string>) =>
       page.evaluate(values => window.device.storage.setMany(values), entries),

@@ -1,3 +1,4 @@
-export {openPage, type TestPage} from './openPage';
+export {advanceTime} from './advanceTime';
+export {openPage, SMALL_VIEWPORT, type TestPage} from './openPage';
 export {openPhone, type Phone, type PhoneOptions} from './openPhone';
 export {waitFor} from './waitFor';

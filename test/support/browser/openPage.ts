@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import type {ViewportSize} from 'playwright-core';
 
 import {findAxeViolations} from './accessibility';
@@ -5,6 +7,8 @@ import {createPage} from './chromium';
 import {decodeQrCode} from './qrCodes';
 import {createScreen} from './screen';
 import {waitFor} from './waitFor';
+
+export const SMALL_VIEWPORT = {width: 320, height: 568};
 
 export interface PageOptions {
   viewport?: ViewportSize;
@@ -15,7 +19,7 @@ export interface PageOptions {
   timeZone?: string;
   /** The time from which the page's clock runs. */
   now?: Date | string | number;
-  /** Leaves the page's clock alone, for benchmarks. Rules out `now`. */
+  /** Installs no fake clock, for benchmarks. `now` is then ignored. */
   hasRealTimers?: boolean;
 }
 
@@ -34,6 +38,8 @@ export const createTestPage = async (options: PageOptions) => {
     await page.clock.install({time: options.now});
   }
 
+  const decodeScreenshot = async () => decodeQrCode(await page.screenshot());
+
   return {
     ...createScreen(page),
     page,
@@ -45,8 +51,14 @@ export const createTestPage = async (options: PageOptions) => {
         (await page.evaluate(() => Date.now())) + offsetMs,
       ),
     /** Waits for a QR code on screen, and decodes it from a screenshot. */
-    readQrCode: () =>
-      waitFor(async () => decodeQrCode(await page.screenshot())),
+    readQrCode: () => waitFor(decodeScreenshot),
+    /** Waits for a QR code other than `previousText`. */
+    readNextQrCode: (previousText: string) =>
+      waitFor(async () => {
+        const text = await decodeScreenshot();
+        assert.notStrictEqual(text, previousText);
+        return text;
+      }),
     findAxeViolations: () => findAxeViolations(page),
   };
 };

@@ -61,5 +61,12 @@ export const createScreen = (root: Page | FrameLocator) => {
     fill,
     expectText: (...texts: TextMatch[]) => waitForTexts(texts, 'visible'),
     expectNoText: (...texts: TextMatch[]) => waitForTexts(texts, 'hidden'),
+    /** Waits for number tiles. Each name has the form "GPA: 3.50". */
+    expectFigures: (...names: string[]) =>
+      Promise.all(
+        names.map(name =>
+          root.getByRole('group', {name, exact: true}).waitFor(),
+        ),
+      ),
   };
 };

@@ -1,5 +1,6 @@
 import {openOfficerPhone} from './officerPhone';
-import {createTestCampus, type TestCampus} from '../../support/backend';
+import type {TestCampusOptions} from '../../support/backend';
+import {createAutoClosedCampus} from '../../support/backend/createAutoClosedCampus';
 import type {PhoneOptions} from '../../support/browser';
 
 /** Far from midnight, so that no test sees the day change by accident. */
@@ -9,16 +10,9 @@ export const GREEN = 'rgb(21, 128, 61)';
 export const RED = 'rgb(185, 28, 28)';
 export const SLATE = 'rgb(51, 65, 85)';
 
-const openCampuses: TestCampus[] = [];
-
-afterAll(() => Promise.all(openCampuses.map(campus => campus.close())));
-
 /** Creates a campus with an officer, two gates, and a student who has a ticket. */
-export const createShift = async (
-  options?: Parameters<typeof createTestCampus>[0],
-) => {
-  const campus = await createTestCampus({now: DEFAULT_TIME, ...options});
-  openCampuses.push(campus);
+export const createScenario = async (options?: TestCampusOptions) => {
+  const campus = await createAutoClosedCampus({now: DEFAULT_TIME, ...options});
   const [officer, student, gate, otherGate, event] = await Promise.all([
     campus.addStaff(),
     campus.addStudent({studentNumber: '20301234', cardCode: 'C-7741'}),
