@@ -73,12 +73,17 @@ const addPasses = async (context: DemoContext) => {
   await addPass(context, EVENT_IDS.ahead, 'Grandma Ada', 300);
   const checkedInPassId = await addPass(
     context,
-    EVENT_IDS.underWay,
+    EVENT_IDS.inProgress,
     'Chidi',
     200,
   );
-  const revokedPassId = await addPass(context, EVENT_IDS.underWay, 'Tom', 190);
-  await addPass(context, EVENT_IDS.underWay, 'Aunt Ngozi', 180);
+  const revokedPassId = await addPass(
+    context,
+    EVENT_IDS.inProgress,
+    'Tom',
+    190,
+  );
+  await addPass(context, EVENT_IDS.inProgress, 'Aunt Ngozi', 180);
 
   await createCaller(context, PEOPLE.student)('revokeGuestPass', {
     passId: revokedPassId,
@@ -92,7 +97,7 @@ const addPasses = async (context: DemoContext) => {
 
 const addScans = async (context: DemoContext) => {
   const ticketId = toTicketId({
-    eventId: EVENT_IDS.underWay,
+    eventId: EVENT_IDS.inProgress,
     ownerId: PEOPLE.classmate.id,
   });
   await addScan(context, {subjectType: 'ticket', subjectId: ticketId}, 41);

@@ -76,11 +76,11 @@ describe('listCourts', () => {
 
   test('lists a booking until it ends', async () => {
     await bookSlot(student, 11);
-    const underWay = await bookSlot(student, 12);
+    const bookingInProgress = await bookSlot(student, 12);
 
     campus.clock.setTime(`${TODAY}T12:00:00Z`);
 
-    expect(await listBookings()).toEqual([underWay]);
+    expect(await listBookings()).toEqual([bookingInProgress]);
   });
 });
 

@@ -1,5 +1,5 @@
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   CALLABLE_NAMES,
   callConcurrently,
@@ -55,10 +55,10 @@ test.each(['ticket', 'guest_pass'])(
       ticket,
       guest_pass: await campus.addPass(student, ticket),
     };
-    const {scan} = await addCheckpoint(campus);
+    const {scanSubject} = await addStaffedGate(campus);
 
     const usage = await measureDatabaseUsage(() =>
-      scan(subjectType, subjects[subjectType]),
+      scanSubject(subjectType, subjects[subjectType]),
     );
 
     expect(usage).toEqual({

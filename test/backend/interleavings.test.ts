@@ -4,7 +4,7 @@ import {LIMITS} from '@contract';
 import {deriveSlotId, readQuery} from '@functions/store';
 
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   callConcurrently,
   createTestCampus,
@@ -19,10 +19,10 @@ const sortValues = (items, getValue) => items.map(getValue).sort();
 
 /** Each operation acts as one of two students or officers, on a target from `state`. */
 const OPERATIONS = {
-  scanTicket: ({scan}, state, index) =>
-    scan('ticket', selectItem(state.tickets, index)),
-  scanPass: ({scan}, state, index) =>
-    scan('guest_pass', selectItem(state.passes, index)),
+  scanTicket: ({scanSubject}, state, index) =>
+    scanSubject('ticket', selectItem(state.tickets, index)),
+  scanPass: ({scanSubject}, state, index) =>
+    scanSubject('guest_pass', selectItem(state.passes, index)),
   undoScan: ({officer}, state, index) => {
     const ownGrants = state.scans.filter(
       scan => scan.staffId === officer.id && scan.result === 'granted',
@@ -135,7 +135,7 @@ const runSteps = async (campus, steps) => {
   await campus.addCourt({id: 'court'});
   const actors = await Promise.all(
     callConcurrently(2, async () => ({
-      ...(await addCheckpoint(campus)),
+      ...(await addStaffedGate(campus)),
       ...(await addTicketHolder(campus, {maxGuestsPerTicket: GUEST_LIMIT})),
     })),
   );

@@ -1,7 +1,7 @@
 import {readQuery} from '@functions/store';
 
 import {
-  addCheckpoint,
+  addStaffedGate,
   callConcurrently,
   countOutcomes,
   createTestCampus,
@@ -47,16 +47,16 @@ const readTicketsAndScans = ({database, tickets, scans}) =>
 
 beforeAll(async () => {
   campus = await createTestCampus({now: '2027-04-01T10:00:00Z'});
-  const checkpoint = await addCheckpoint(campus);
+  const staffedGate = await addStaffedGate(campus);
   const student = await campus.addStudent();
   const event = await campus.addEvent();
-  officer = checkpoint.officer;
+  officer = staffedGate.officer;
   requests = await Promise.all(
     callConcurrently(TICKET_COUNT, async () => {
       const ticket = await campus.addTicket(student, event);
       return {
         token: campus.signToken('ticket', ticket),
-        gateId: checkpoint.gate.id,
+        gateId: staffedGate.gate.id,
         requestId: ticket.id,
       };
     }),

@@ -1,7 +1,7 @@
 import {REFUSALS} from '@contract';
 
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   createTestCampus,
   expectRefusal,
@@ -9,7 +9,7 @@ import {
 } from '../support/backend';
 
 let campus;
-let officer, scan, scanText;
+let officer, scanSubject, scanText;
 let student, ticket;
 let scanId;
 
@@ -19,9 +19,9 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   campus.clock.setTime('2027-04-01T10:00:00Z');
-  ({officer, scan, scanText} = await addCheckpoint(campus));
+  ({officer, scanSubject, scanText} = await addStaffedGate(campus));
   ({student, ticket} = await addTicketHolder(campus));
-  ({scanId} = await scan('ticket', ticket));
+  ({scanId} = await scanSubject('ticket', ticket));
 });
 
 afterAll(() => campus.close());
@@ -73,16 +73,16 @@ describe('undoScan', () => {
   test('makes a ticket valid again', async () => {
     await officer.call('undoScan', {scanId});
 
-    expect((await scan('ticket', ticket)).result).toBe('granted');
+    expect((await scanSubject('ticket', ticket)).result).toBe('granted');
   });
 
   test('makes a pass valid again', async () => {
     const pass = await campus.addPass(student, ticket);
-    const grant = await scan('guest_pass', pass);
+    const grant = await scanSubject('guest_pass', pass);
 
     await officer.call('undoScan', {scanId: grant.scanId});
 
-    expect((await scan('guest_pass', pass)).result).toBe('granted');
+    expect((await scanSubject('guest_pass', pass)).result).toBe('granted');
   });
 
   test('keeps the scan on record, marked undone and counted as valid', async () => {

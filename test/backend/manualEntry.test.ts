@@ -2,7 +2,7 @@ import {LIMITS, REFUSALS} from '@contract';
 import {deriveOfficerDayId} from '@functions/store';
 
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   callConcurrently,
   countOutcomes,
@@ -22,7 +22,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   campus.clock.setTime('2027-04-01T10:00:00-04:00');
-  ({officer, gate} = await addCheckpoint(campus));
+  ({officer, gate} = await addStaffedGate(campus));
   ({student, photo, ticket} = await addTicketHolder(campus));
 });
 

@@ -3,7 +3,7 @@ import {WriteBatch} from 'firebase-admin/firestore';
 import {REFUSALS} from '@contract';
 
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   callConcurrently,
   countOutcomes,
@@ -37,13 +37,13 @@ test.each([
   '50 scans of one %s give one grant and 50 scan events',
   async (subjectType, reason, getSubject) => {
     const subject = await getSubject();
-    const checkpoints = await Promise.all(
-      callConcurrently(5, () => addCheckpoint(campus)),
+    const staffedGates = await Promise.all(
+      callConcurrently(5, () => addStaffedGate(campus)),
     );
 
     const outcomes = await countOutcomes(
       callConcurrently(50, index =>
-        checkpoints[index % 5].scan(subjectType, subject),
+        staffedGates[index % 5].scanSubject(subjectType, subject),
       ),
     );
 
@@ -51,7 +51,7 @@ test.each([
     expect(
       await countDocuments(campus.store.scans, 'subjectId', subject.id),
     ).toBe(50);
-    for (const {officer} of checkpoints) {
+    for (const {officer} of staffedGates) {
       expect((await officer.call('getScanStats')).total).toBe(10);
     }
   },
@@ -106,10 +106,10 @@ test('one student confirming 10 slots gets two bookings', async () => {
 });
 
 describe('when other calls run between a read and its commit', () => {
-  let officer, scan;
+  let officer, scanSubject;
 
   beforeEach(async () => {
-    ({officer, scan} = await addCheckpoint(campus));
+    ({officer, scanSubject} = await addStaffedGate(campus));
   });
 
   afterEach(() => jest.restoreAllMocks());
@@ -128,12 +128,12 @@ describe('when other calls run between a read and its commit', () => {
       student.call('revokeGuestPass', {passId: pass.id}),
     );
 
-    expect((await scan('guest_pass', pass)).reason).toBe('Pass revoked');
+    expect((await scanSubject('guest_pass', pass)).reason).toBe('Pass revoked');
   });
 
   test('a revocation loses to a scan', async () => {
     const pass = await campus.addPass(student, ticket);
-    runBeforeNextCommit(() => scan('guest_pass', pass));
+    runBeforeNextCommit(() => scanSubject('guest_pass', pass));
 
     await expect(
       student.call('revokeGuestPass', {passId: pass.id}),
@@ -141,7 +141,7 @@ describe('when other calls run between a read and its commit', () => {
   });
 
   test('logging loses to an undo', async () => {
-    const {scanId} = await scan('ticket', ticket);
+    const {scanId} = await scanSubject('ticket', ticket);
     runBeforeNextCommit(() => officer.call('undoScan', {scanId}));
 
     await expect(officer.call('logEntry', {scanId})).rejects.toThrow(
@@ -150,15 +150,17 @@ describe('when other calls run between a read and its commit', () => {
   });
 
   test('a duplicate undo keeps a later check-in', async () => {
-    const {scanId} = await scan('ticket', ticket);
+    const {scanId} = await scanSubject('ticket', ticket);
     runBeforeNextCommit(async () => {
       await officer.call('undoScan', {scanId});
-      await scan('ticket', ticket);
+      await scanSubject('ticket', ticket);
     });
 
     await officer.call('undoScan', {scanId});
 
-    expect((await scan('ticket', ticket)).reason).toBe('Ticket already used');
+    expect((await scanSubject('ticket', ticket)).reason).toBe(
+      'Ticket already used',
+    );
   });
 
   test('a duplicate cancellation keeps a later booking', async () => {

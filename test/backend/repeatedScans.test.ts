@@ -1,7 +1,7 @@
 import {REFUSALS} from '@contract';
 
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   callConcurrently,
   createTestCampus,
@@ -11,7 +11,7 @@ import {
 const REQUEST_ID = 'attempt-1';
 
 let campus;
-let officer, scan, scanText;
+let officer, scanSubject, scanText;
 let student, ticket;
 
 beforeAll(async () => {
@@ -20,13 +20,13 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   campus.clock.setTime('2027-04-01T10:00:00Z');
-  ({officer, scan, scanText} = await addCheckpoint(campus));
+  ({officer, scanSubject, scanText} = await addStaffedGate(campus));
   ({student, ticket} = await addTicketHolder(campus));
 });
 
 afterAll(() => campus.close());
 
-const scanTicket = () => scan('ticket', ticket, REQUEST_ID);
+const scanTicket = () => scanSubject('ticket', ticket, REQUEST_ID);
 
 const expectCounts = async counts =>
   expect(await officer.call('getScanStats')).toMatchObject(counts);
@@ -58,9 +58,11 @@ test('has one effect when the repeats arrive at once', async () => {
 });
 
 test('does not report an ID scan as its own previous scan', async () => {
-  await scan('user', student, REQUEST_ID);
+  await scanSubject('user', student, REQUEST_ID);
 
-  expect((await scan('user', student, REQUEST_ID)).previousScan).toBeNull();
+  expect(
+    (await scanSubject('user', student, REQUEST_ID)).previousScan,
+  ).toBeNull();
 });
 
 test('counts a repeated denial once', async () => {
@@ -72,9 +74,9 @@ test('counts a repeated denial once', async () => {
 
 test("treats another officer's equal requestId as a new scan", async () => {
   await scanTicket();
-  const other = await addCheckpoint(campus);
+  const other = await addStaffedGate(campus);
 
-  expect((await other.scan('ticket', ticket, REQUEST_ID)).reason).toBe(
+  expect((await other.scanSubject('ticket', ticket, REQUEST_ID)).reason).toBe(
     'Ticket already used',
   );
 });
@@ -118,7 +120,7 @@ describe('after a grant', () => {
   });
 
   test.each([
-    ['another subject', () => scan('user', student, REQUEST_ID)],
+    ['another subject', () => scanSubject('user', student, REQUEST_ID)],
     [
       'a forged signature',
       () => scanText(`${campus.signToken('ticket', ticket)}x`, REQUEST_ID),

@@ -1,5 +1,5 @@
 import {
-  addCheckpoint,
+  addStaffedGate,
   callConcurrently,
   createTestCampus,
 } from '../support/backend';
@@ -29,13 +29,13 @@ describe('with 25 valid and 20 invalid scans', () => {
 
   beforeAll(async () => {
     campus.clock.setTime('2027-04-01T10:00:00Z');
-    const checkpoint = await addCheckpoint(campus);
+    const staffedGate = await addStaffedGate(campus);
     const student = await campus.addStudent();
-    officer = checkpoint.officer;
+    officer = staffedGate.officer;
     for (let index = 0; index < 45; index += 1) {
       const text =
         index < 25 ? campus.signToken('user', student) : 'not a token';
-      scanIdsNewestFirst.unshift((await checkpoint.scanText(text)).scanId);
+      scanIdsNewestFirst.unshift((await staffedGate.scanText(text)).scanId);
       campus.clock.advanceSeconds(1);
     }
   });
@@ -76,7 +76,7 @@ describe('with 25 valid and 20 invalid scans', () => {
 
 test('paging loses no scan among those of the same millisecond', async () => {
   campus.clock.setTime('2027-04-01T10:00:00Z');
-  const {officer, scanText} = await addCheckpoint(campus);
+  const {officer, scanText} = await addStaffedGate(campus);
   await Promise.all(
     callConcurrently(25, async () => {
       const {scanId} = await scanText('not a token');
@@ -99,14 +99,14 @@ test.each([
 ])(
   'the counts of a %i-hour day reset once, at campus midnight',
   async (hourCount, date, midnight) => {
-    const {officer, scan, scanText} = await addCheckpoint(campus);
+    const {officer, scanSubject, scanText} = await addStaffedGate(campus);
     const setMinutesAfterMidnight = minutes =>
       campus.clock.setTime(Date.parse(midnight) + minutes * 60_000);
 
     setMinutesAfterMidnight(-1);
-    await scan('user', officer);
+    await scanSubject('user', officer);
     setMinutesAfterMidnight(0);
-    await scan('user', officer);
+    await scanSubject('user', officer);
     setMinutesAfterMidnight(hourCount * 60 - 1);
     await scanText('not a token');
 

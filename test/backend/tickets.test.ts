@@ -1,7 +1,7 @@
 import {REFUSALS} from '@contract';
 
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   createTestCampus,
   expectRefusal,
@@ -129,7 +129,7 @@ describe('createGuestPass', () => {
   });
 
   test('accepts a ticket that the host has used', async () => {
-    await (await addCheckpoint(campus)).scan('ticket', ticket);
+    await (await addStaffedGate(campus)).scanSubject('ticket', ticket);
 
     expect((await createPass()).status).toBe('unused');
   });
@@ -172,7 +172,7 @@ describe('revokeGuestPass', () => {
 
   test('refuses a pass that is checked in', async () => {
     const pass = await createPass();
-    await (await addCheckpoint(campus)).scan('guest_pass', pass);
+    await (await addStaffedGate(campus)).scanSubject('guest_pass', pass);
 
     await expectRefusal(
       revokePass(pass),

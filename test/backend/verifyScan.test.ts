@@ -1,13 +1,13 @@
 import {LIMITS} from '@contract';
 
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   createTestCampus,
 } from '../support/backend';
 
 let campus;
-let officer, gate, scan, scanText;
+let officer, gate, scanSubject, scanText;
 let student, photo, event, ticket;
 
 beforeAll(async () => {
@@ -16,7 +16,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   campus.clock.setTime('2027-04-01T10:00:00Z');
-  ({officer, gate, scan, scanText} = await addCheckpoint(campus));
+  ({officer, gate, scanSubject, scanText} = await addStaffedGate(campus));
   ({student, photo, event, ticket} = await addTicketHolder(campus));
 });
 
@@ -50,7 +50,7 @@ describe('an ID', () => {
   });
 
   test('of the scanning officer is granted', async () => {
-    expect(await scan('user', officer)).toMatchObject({
+    expect(await scanSubject('user', officer)).toMatchObject({
       result: 'granted',
       card: {staffNumber: officer.staffNumber},
     });
@@ -89,23 +89,23 @@ describe('an ID', () => {
 
   test('granted 20 seconds ago is granted again, with the previous scan', async () => {
     const {scannedAt} = await (
-      await addCheckpoint(campus, 'Gate 2')
-    ).scan('user', student);
+      await addStaffedGate(campus, 'Gate 2')
+    ).scanSubject('user', student);
 
     campus.clock.advanceSeconds(20);
 
-    expect(await scan('user', student)).toMatchObject({
+    expect(await scanSubject('user', student)).toMatchObject({
       result: 'granted',
       previousScan: {scannedAt, gateName: 'Gate 2'},
     });
   });
 
   test('granted over two minutes ago has no previous scan', async () => {
-    await scan('user', student);
+    await scanSubject('user', student);
 
     campus.clock.advanceSeconds(121);
 
-    expect((await scan('user', student)).previousScan).toBeNull();
+    expect((await scanSubject('user', student)).previousScan).toBeNull();
   });
 });
 
@@ -143,7 +143,7 @@ describe('"Invalid code"', () => {
   test.each(['user', 'ticket', 'guest_pass'])(
     'is the verdict for an unknown %s',
     async subjectType => {
-      expect((await scan(subjectType, {id: 'unknown'})).reason).toBe(
+      expect((await scanSubject(subjectType, {id: 'unknown'})).reason).toBe(
         'Invalid code',
       );
     },
@@ -163,7 +163,7 @@ describe('a ticket', () => {
   });
 
   test('becomes used at the time of the scan', async () => {
-    const {scannedAt} = await scan('ticket', ticket);
+    const {scannedAt} = await scanSubject('ticket', ticket);
 
     expect(await getTicket()).toMatchObject({
       status: 'used',
@@ -172,9 +172,9 @@ describe('a ticket', () => {
   });
 
   test('is denied the second time, with the time and gate of its check-in', async () => {
-    const {scannedAt} = await scan('ticket', ticket);
+    const {scannedAt} = await scanSubject('ticket', ticket);
 
-    expect(await scan('ticket', ticket)).toMatchObject({
+    expect(await scanSubject('ticket', ticket)).toMatchObject({
       reason: 'Ticket already used',
       previousScan: {scannedAt, gateName: gate.name},
     });
@@ -190,7 +190,9 @@ describe('a ticket', () => {
   test('stays valid after a denial at an inactive gate', async () => {
     await gate.update({active: false});
 
-    expect((await scan('ticket', ticket)).reason).toBe('Gate not active');
+    expect((await scanSubject('ticket', ticket)).reason).toBe(
+      'Gate not active',
+    );
     expect((await getTicket()).status).toBe('valid');
   });
 });
@@ -215,7 +217,7 @@ describe('a guest pass', () => {
   });
 
   test("becomes checked in, and leaves the host's ticket valid", async () => {
-    const {scannedAt} = await scan('guest_pass', pass);
+    const {scannedAt} = await scanSubject('guest_pass', pass);
 
     expect(await getTicket()).toMatchObject({
       status: 'valid',
@@ -224,18 +226,18 @@ describe('a guest pass', () => {
   });
 
   test('is denied the second time, with the time and gate of its check-in', async () => {
-    const {scannedAt} = await scan('guest_pass', pass);
+    const {scannedAt} = await scanSubject('guest_pass', pass);
 
-    expect(await scan('guest_pass', pass)).toMatchObject({
+    expect(await scanSubject('guest_pass', pass)).toMatchObject({
       reason: 'Guest already checked in',
       previousScan: {scannedAt, gateName: gate.name},
     });
   });
 
   test('is granted after the host has checked in', async () => {
-    await scan('ticket', ticket);
+    await scanSubject('ticket', ticket);
 
-    expect((await scan('guest_pass', pass)).result).toBe('granted');
+    expect((await scanSubject('guest_pass', pass)).result).toBe('granted');
   });
 
   test.each([
@@ -249,6 +251,6 @@ describe('a guest pass', () => {
   ])('can be denied with "%s"', async (reason, causeDenial) => {
     await causeDenial();
 
-    expect((await scan('guest_pass', pass)).reason).toBe(reason);
+    expect((await scanSubject('guest_pass', pass)).reason).toBe(reason);
   });
 });

@@ -1,5 +1,5 @@
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   createTestCampus,
 } from '../support/backend';
@@ -54,7 +54,7 @@ test('shows the pass in campus time, on a phone in another time zone', async () 
 
 test('its QR code admits the guest, and the page then says so', async () => {
   const {pass} = await addSharedPass();
-  const {scanText} = await addCheckpoint(campus, 'Gate 2');
+  const {scanText} = await addStaffedGate(campus, 'Gate 2');
   const guest = await openPage(pass.link, {viewport: SMALL_VIEWPORT});
 
   const verdict = await scanText(await guest.readQrCode());

@@ -1,4 +1,4 @@
-const SMALL_VIEWPORT = {width: 320, height: 568};
+import {SMALL_VIEWPORT} from '../support/browser';
 
 export const DEVICES = {
   '320x568': {viewport: SMALL_VIEWPORT},

@@ -5,7 +5,7 @@ import {shiftDate} from '@/shared/time/dates';
 import {OTHER_STUDENTS, PEOPLE} from './people';
 
 export const EVENT_IDS = {
-  underWay: 'founders-festival',
+  inProgress: 'founders-festival',
   soon: 'careers-fair',
   ahead: 'commencement',
   ended: 'orchestra-concert',
@@ -27,7 +27,7 @@ const createEvents = (today: string, nowMs: number) => {
       gateIds: 'gate-1 gate-2',
     },
     {
-      id: EVENT_IDS.underWay,
+      id: EVENT_IDS.inProgress,
       title: 'Founders’ Festival',
       venue: 'Main Quad',
       startsAt: formatHour(-1),
@@ -62,7 +62,7 @@ export const createEventTables = (today: string, nowMs: number) => ({
       ownerId: PEOPLE.student.id,
     })),
     ...[PEOPLE.classmate, PEOPLE.suspendedStudent, ...OTHER_STUDENTS].map(
-      ({id}) => ({eventId: EVENT_IDS.underWay, ownerId: id}),
+      ({id}) => ({eventId: EVENT_IDS.inProgress, ownerId: id}),
     ),
   ],
 });

@@ -72,7 +72,7 @@ describe('the week grid', () => {
     await app.expectSection('Courses', 'University Choir', 'No class times');
   });
 
-  test('moves the line for now through the class under way', async () => {
+  test('moves the current-time line through the class in progress', async () => {
     const app = await openStudentApp('schedule');
 
     await app.advanceMinutes(65);
@@ -103,7 +103,7 @@ describe('the week grid', () => {
 });
 
 describe('the day list', () => {
-  test('marks the class under way', async () => {
+  test('marks the class in progress', async () => {
     const app = await openStudentApp('schedule', {now: '2027-04-01T14:30:00Z'});
 
     await app.tap('Day');

@@ -68,7 +68,8 @@ export const createChoirTerm = (...sessions: Session[]): TermData => ({
 export const LONG_COURSE_TITLE =
   'Interdisciplinary Perspectives on Computational Neuroscience and Machine Hearing';
 
-const CROWDED_COUNT = 12;
+const PAST_TERM_COUNT = 12;
+const CURRENT_COURSE_COUNT = 12;
 
 const createPastTerm = (index: number): TermData => ({
   semester: {
@@ -83,7 +84,7 @@ const createPastTerm = (index: number): TermData => ({
   standing: {termGpa: 2.4 + (index % 5) * 0.4, gpa: 3.25, creditsEarned: 240},
 });
 
-const createCrowdedCourse = (index: number) => ({
+const createCurrentCourse = (index: number) => ({
   code: `MATH ${200 + index}`,
   title: index === 0 ? LONG_COURSE_TITLE : `Seminar ${index}`,
   sessions: [
@@ -101,12 +102,12 @@ const createCrowdedCourse = (index: number) => ({
 });
 
 /** Twelve graded terms, then twelve courses. The longest title meets on Thursday at 10:00. */
-export const CROWDED_TERMS: TermData[] = [
-  ...Array.from({length: CROWDED_COUNT}, (_, index) => createPastTerm(index)),
+export const LARGE_TRANSCRIPT_TERMS: TermData[] = [
+  ...Array.from({length: PAST_TERM_COUNT}, (_, index) => createPastTerm(index)),
   {
     semester: SPRING_TERM.semester,
-    courses: Array.from({length: CROWDED_COUNT}, (_, index) =>
-      createCrowdedCourse(index),
+    courses: Array.from({length: CURRENT_COURSE_COUNT}, (_, index) =>
+      createCurrentCourse(index),
     ),
   },
 ];

@@ -1,5 +1,5 @@
 import {createScenario} from './scenario';
-import {addCheckpoint, addTicketHolder} from '../../support/backend';
+import {addStaffedGate, addTicketHolder} from '../../support/backend';
 import {waitFor} from '../../support/browser';
 
 test('raises the brightness while the code is shown', async () => {
@@ -33,10 +33,10 @@ test("keeps the brightness raised from a ticket's code to a guest's and back", a
 
 test("shows the ticket's check-in without a refresh", async () => {
   const {campus, ticket, openDetail} = await createScenario();
-  const {scan} = await addCheckpoint(campus);
+  const {scanSubject} = await addStaffedGate(campus);
   const phone = await openDetail();
 
-  await scan('ticket', ticket);
+  await scanSubject('ticket', ticket);
   await phone.fastForward(5_000);
 
   await phone.expectText('Used', /^Checked in · Today, 10:0\d$/);
@@ -44,10 +44,10 @@ test("shows the ticket's check-in without a refresh", async () => {
 
 test('polls the open ticket and not the whole list', async () => {
   const {campus, ticket, openDetail} = await createScenario();
-  const {scan} = await addCheckpoint(campus);
+  const {scanSubject} = await addStaffedGate(campus);
   const phone = await openDetail();
 
-  await scan('ticket', ticket);
+  await scanSubject('ticket', ticket);
   await phone.fastForward(5_000);
   await phone.expectText('Used');
 
@@ -58,7 +58,7 @@ test('polls the open ticket and not the whole list', async () => {
 
 test("shows a check-in after the phone's clock was set forward in the background", async () => {
   const {campus, ticket, openDetail} = await createScenario();
-  const {scan} = await addCheckpoint(campus);
+  const {scanSubject} = await addStaffedGate(campus);
   const phone = await openDetail();
   await phone.readQrCode();
   // Only these two replies correct the app's clock.
@@ -74,7 +74,7 @@ test("shows a check-in after the phone's clock was set forward in the background
   await Promise.all(heldReplies.map(reply => reply.release()));
   await phone.readQrCode();
 
-  await scan('ticket', ticket);
+  await scanSubject('ticket', ticket);
   await phone.fastForward(5_000);
 
   await phone.expectText('Used');
@@ -99,7 +99,7 @@ test('does not poll before the doors open', async () => {
 
 test("the host's phone admits a guest who has no phone", async () => {
   const {campus, addPass, openDetail} = await createScenario();
-  const {scanText} = await addCheckpoint(campus);
+  const {scanText} = await addStaffedGate(campus);
   await addPass('Gran');
   const phone = await openDetail();
 

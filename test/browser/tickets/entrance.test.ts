@@ -1,9 +1,9 @@
 import {createScenario, shareNewPass} from './scenario';
-import {addCheckpoint} from '../../support/backend';
+import {addStaffedGate} from '../../support/backend';
 import {openPage, openPhone} from '../../support/browser';
 
 const openScanner = async campus => {
-  const {officer} = await addCheckpoint(campus);
+  const {officer} = await addStaffedGate(campus);
   const scanner = await openPhone({functionsPort: campus.functionsPort});
   await scanner.signIn(officer);
   await scanner.tap('Scan');

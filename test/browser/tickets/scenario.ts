@@ -6,7 +6,7 @@ import {openPhone, type Phone, type PhoneOptions} from '../../support/browser';
 
 export const LABEL_FIELD = 'Guest label (optional)';
 
-/** Adds a student with a ticket. By default its event is under way and allows two guests. */
+/** Adds a student with a ticket. By default its event is in progress and allows two guests. */
 export const createScenario = async (
   eventOverrides?: Partial<EventDocument>,
 ) => {

@@ -5,7 +5,7 @@ import {
   shareNewPass,
   submitNewPass,
 } from './scenario';
-import {addCheckpoint} from '../../support/backend';
+import {addStaffedGate} from '../../support/backend';
 import {advanceTime, openPage} from '../../support/browser';
 
 const expectSharingDisabled = async (phone, reason) => {
@@ -142,12 +142,12 @@ describe('revoking', () => {
 
   test('is refused if the guest checks in during the confirmation', async () => {
     const {campus, addPass, openDetail} = await createScenario();
-    const {scan} = await addCheckpoint(campus);
+    const {scanSubject} = await addStaffedGate(campus);
     const pass = await addPass('Gran');
     const phone = await openDetail();
 
     await phone.tap('Revoke the pass for Gran');
-    await scan('guest_pass', pass);
+    await scanSubject('guest_pass', pass);
     await phone.tap('Revoke pass');
 
     await phone.expectText('Guest already checked in');

@@ -1,6 +1,6 @@
 import {OFFLINE_STATUS, openSignedInPhone, scrollToEnd} from './steps';
 import {enrollStudent} from '../../browser/academics/enrollStudent';
-import {CROWDED_TERMS} from '../../browser/academics/transcripts';
+import {LARGE_TRANSCRIPT_TERMS} from '../../browser/academics/transcripts';
 import type {Flow} from '../runFlow';
 
 export const captureAcademicsStates: Flow = async ({
@@ -9,7 +9,7 @@ export const captureAcademicsStates: Flow = async ({
   captureState,
 }) => {
   const student = await campus.addStudent();
-  await enrollStudent(campus, student, CROWDED_TERMS);
+  await enrollStudent(campus, student, LARGE_TRANSCRIPT_TERMS);
   const phone = await openSignedInPhone(phoneOptions, student);
   await captureState(phone, 'home-in-class', 'No upcoming tickets');
 

@@ -1,6 +1,6 @@
 import {ARABIC_GUEST_LABEL, LONG_EVENT_TITLE, LONG_NAME} from './fixtures';
 import {scrollToEnd} from './steps';
-import {addCheckpoint, addTicketHolder} from '../../support/backend';
+import {addStaffedGate, addTicketHolder} from '../../support/backend';
 import {openPage, type TestPage} from '../../support/browser';
 import type {Flow} from '../runFlow';
 
@@ -36,7 +36,7 @@ export const capturePassPageStates: Flow = async ({
   const pass = await campus.addPass(student, ticket, ARABIC_GUEST_LABEL);
   const usedPass = await campus.addPass(student, ticket);
   const revokedPass = await campus.addPass(student, ticket);
-  await (await addCheckpoint(campus)).scan('guest_pass', usedPass);
+  await (await addStaffedGate(campus)).scanSubject('guest_pass', usedPass);
   await student.call('revokeGuestPass', {passId: revokedPass.id});
 
   const guest = await openPage('about:blank', phoneOptions);

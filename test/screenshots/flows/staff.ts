@@ -11,20 +11,20 @@ import {
   timeOutPendingCalls,
 } from './steps';
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   type TestCampus,
 } from '../../support/backend';
 import type {Flow} from '../runFlow';
 
-const addScans = async (campus: TestCampus, {scan, scanText}) => {
+const addScans = async (campus: TestCampus, {scanSubject, scanText}) => {
   const {student, ticket} = await addTicketHolder(campus, {
     title: LONG_EVENT_TITLE,
   });
   await student.update({fullName: LONG_NAME});
-  await scan('ticket', ticket);
+  await scanSubject('ticket', ticket);
   await scanText('not a token');
-  await scan('user', await campus.addStudent({fullName: ARABIC_NAME}));
+  await scanSubject('user', await campus.addStudent({fullName: ARABIC_NAME}));
 };
 
 export const captureStaffStates: Flow = async ({
@@ -32,8 +32,8 @@ export const captureStaffStates: Flow = async ({
   phoneOptions,
   captureState,
 }) => {
-  const checkpoint = await addCheckpoint(campus);
-  const {officer} = checkpoint;
+  const staffedGate = await addStaffedGate(campus);
+  const {officer} = staffedGate;
   await Promise.all([
     officer.update({fullName: LONG_NAME}),
     addPortrait(campus, officer),
@@ -65,7 +65,7 @@ export const captureStaffStates: Flow = async ({
   await captureState(phone, 'history-error', "Couldn't load the history");
   await phone.tap('Try again');
   await captureState(phone, 'history-empty', 'No scans yet today');
-  await addScans(campus, checkpoint);
+  await addScans(campus, staffedGate);
   await phone.tap('Refresh');
   await captureState(phone, 'history', ARABIC_NAME);
   await phone.tap(/^Maximiliana/);

@@ -1,5 +1,5 @@
 import {openOfficerPhone} from '../../browser/gate/officerPhone';
-import {addCheckpoint, type TestCampus} from '../../support/backend';
+import {addStaffedGate, type TestCampus} from '../../support/backend';
 import {
   openPhone,
   type Phone,
@@ -25,7 +25,7 @@ export const openScanner = async (
   campus: TestCampus,
   options: PhoneOptions,
 ) => {
-  const {officer} = await addCheckpoint(campus);
+  const {officer} = await addStaffedGate(campus);
   const phone = await openOfficerPhone(campus, {
     ...options,
     initialUrl: 'lanyard://scanner',

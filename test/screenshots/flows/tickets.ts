@@ -1,7 +1,7 @@
 import {ARABIC_GUEST_LABEL, LONG_EVENT_TITLE} from './fixtures';
 import {CONNECTION_MESSAGE, openSignedInPhone, scrollToEnd} from './steps';
 import {
-  addCheckpoint,
+  addStaffedGate,
   addTicketHolder,
   type TestCampus,
 } from '../../support/backend';
@@ -14,8 +14,8 @@ const addTickets = async (campus: TestCampus) => {
     doorsOpenAt: campus.clock.getInstantInHours(-2),
     maxGuestsPerTicket: 3,
   });
-  const {scan} = await addCheckpoint(campus);
-  await scan(
+  const {scanSubject} = await addStaffedGate(campus);
+  await scanSubject(
     'guest_pass',
     await campus.addPass(student, ticket, 'Uncle Chidi'),
   );
@@ -29,7 +29,7 @@ const addTickets = async (campus: TestCampus) => {
     endsAt: campus.clock.getInstantInHours(-48),
   });
   await campus.addTicket(student, endedEvent);
-  return {student, checkInTicket: () => scan('ticket', ticket)};
+  return {student, checkInTicket: () => scanSubject('ticket', ticket)};
 };
 
 export const captureTicketsStates: Flow = async ({

@@ -45,7 +45,7 @@ export const createDocumentBuilders = (store: Store, clock: Clock) => {
     addGate: (overrides?: Overrides<GateDocument>) =>
       saveDocument(store.gates, {name: 'Gate 1', active: true}, overrides),
 
-    /** By default the event is under way and allows two guests. */
+    /** By default the event is in progress and allows two guests. */
     addEvent: (overrides?: Overrides<EventDocument>) =>
       saveDocument(
         store.events,

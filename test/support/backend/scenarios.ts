@@ -3,8 +3,8 @@ import type {EventDocument} from '@functions/store';
 
 import type {TestCampus} from './testCampus';
 
-/** Adds an officer and a gate. `scan` verifies a fresh token of the subject there. */
-export const addCheckpoint = async (
+/** Adds an officer and a gate. `scanSubject` verifies a fresh token there. */
+export const addStaffedGate = async (
   campus: TestCampus,
   gateName = 'Gate 1',
 ) => {
@@ -12,15 +12,15 @@ export const addCheckpoint = async (
   const gate = await campus.addGate({name: gateName});
   const scanText = (token: string, requestId?: string) =>
     officer.call('verifyScan', {token, gateId: gate.id, requestId});
-  const scan = (
+  const scanSubject = (
     subjectType: SubjectType,
     subject: {id: string},
     requestId?: string,
   ) => scanText(campus.signToken(subjectType, subject), requestId);
-  return {officer, gate, scan, scanText};
+  return {officer, gate, scanSubject, scanText};
 };
 
-/** Adds a student with a photo and a ticket to an event that is under way. */
+/** Adds a student with a photo and a ticket to an event that is in progress. */
 export const addTicketHolder = async (
   campus: TestCampus,
   eventOverrides?: Partial<EventDocument>,

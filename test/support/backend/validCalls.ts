@@ -1,7 +1,7 @@
 import {CALLABLES, type CallableName, type RequestOf} from '@contract';
 
 import type {Call} from './client';
-import {addCheckpoint, addTicketHolder} from './scenarios';
+import {addStaffedGate, addTicketHolder} from './scenarios';
 import type {TestCampus} from './testCampus';
 
 export const CALLABLE_NAMES = Object.keys(CALLABLES) as CallableName[];
@@ -19,7 +19,7 @@ export const STAFF_CALLABLE_NAMES: CallableName[] = [
 /** Adds a student, an officer, and what one valid request to each callable needs. */
 export const prepareValidCalls = async (campus: TestCampus) => {
   const {student, ticket} = await addTicketHolder(campus);
-  const {officer, gate, scan} = await addCheckpoint(campus);
+  const {officer, gate, scanSubject} = await addStaffedGate(campus);
   const pass = await campus.addPass(student, ticket, 'Grandma Rose');
   const courtDay = {
     courtId: (await campus.addCourt()).id,
@@ -29,7 +29,7 @@ export const prepareValidCalls = async (campus: TestCampus) => {
     ...courtDay,
     startHour: 10,
   });
-  const {scanId} = await scan('user', student);
+  const {scanId} = await scanSubject('user', student);
   await officer.call('lookUpPerson', {query: student.cardCode});
 
   const requests: {[Name in CallableName]: RequestOf<Name>} = {

@@ -17,7 +17,7 @@ import {
   formatRoom,
   formatTimeRange,
 } from '../model/classLabels';
-import {isUnderWay, type ClassOccurrence} from '../model/timetable';
+import {isInProgress, type ClassOccurrence} from '../model/timetable';
 
 interface ClassCardProps {
   occurrence: ClassOccurrence;
@@ -39,7 +39,7 @@ export const ClassCard = ({
   return (
     <Card
       onPress={() => onPress(occurrence)}
-      style={isUnderWay(occurrence, nowMs) && outline}>
+      style={isInProgress(occurrence, nowMs) && outline}>
       <CourseStripe tone={tone}>
         <View style={styles.timing}>
           <AppText variant="bodySmall" weight="semiBold" color={tone} isTabular>

@@ -10,7 +10,7 @@ import {
   type ClassOccurrence,
 } from '../model/timetable';
 
-/** The class under way, if there is one, and the next class. */
+/** The class in progress, if there is one, and the next class. */
 export const UpcomingClasses = () => {
   const navigation = useAppNavigation();
   const timetable = useTimetable();

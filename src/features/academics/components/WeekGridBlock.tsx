@@ -17,30 +17,32 @@ const MAX_ROOM_LINE_COUNT = 4;
 
 interface WeekGridBlockProps {
   block: GridBlock;
-  isUnderWay: boolean;
+  isInProgress: boolean;
   onLabelLayout: (sessionId: string, height: number) => void;
   onPress: (occurrence: ClassOccurrence) => void;
 }
 
 export const WeekGridBlock = ({
   block: {occurrence, frame},
-  isUnderWay,
+  isInProgress,
   onLabelLayout,
   onPress,
 }: WeekGridBlockProps) => {
   const {tones} = useTheme();
   const {id, course, startTime, room} = occurrence;
   const {color, tint} = tones[course.tone];
-  const backgroundColor = isUnderWay ? color : tint;
+  const backgroundColor = isInProgress ? color : tint;
   const textProps = {
     variant: 'micro',
-    color: isUnderWay ? 'onTone' : course.tone,
+    color: isInProgress ? 'onTone' : course.tone,
     isCentered: true,
   } as const;
 
   return (
     <Touchable
-      aria-label={describeClass(occurrence) + (isUnderWay ? ', under way' : '')}
+      aria-label={
+        describeClass(occurrence) + (isInProgress ? ', under way' : '')
+      }
       onPress={() => onPress(occurrence)}
       style={[styles.block, frame]}>
       <View style={[styles.fill, {backgroundColor}]} />

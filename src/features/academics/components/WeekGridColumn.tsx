@@ -6,7 +6,7 @@ import {useCurrentMinuteMs} from '@/shared/hooks';
 import {WeekGridBlock} from './WeekGridBlock';
 import {WeekGridHeading} from './WeekGridHeading';
 import {listHours, type TimeAxis} from '../model/timeAxis';
-import {isUnderWay, type ClassOccurrence} from '../model/timetable';
+import {isInProgress, type ClassOccurrence} from '../model/timetable';
 import type {GridColumn} from '../model/weekGrid';
 
 interface WeekGridColumnProps {
@@ -42,7 +42,7 @@ export const WeekGridColumn = ({
           <WeekGridBlock
             key={block.occurrence.id}
             block={block}
-            isUnderWay={isUnderWay(block.occurrence, nowMs)}
+            isInProgress={isInProgress(block.occurrence, nowMs)}
             onLabelLayout={onLabelLayout}
             onPress={onSelectClass}
           />

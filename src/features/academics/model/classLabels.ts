@@ -3,7 +3,7 @@ import {millisecondsInMinute, minutesInHour} from 'date-fns/constants';
 import {formatDate, formatRelativeDate} from '@/shared/time';
 import type {ClassSession} from '@contract';
 
-import {isUnderWay, type ClassOccurrence} from './timetable';
+import {isInProgress, type ClassOccurrence} from './timetable';
 
 const KIND_LABELS = {lecture: 'Lecture', lab: 'Lab', tutorial: 'Tutorial'};
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -51,7 +51,7 @@ export const formatClassStatus = (
   if (nowMs >= occurrence.endsAtMs) {
     return 'Ended';
   }
-  if (isUnderWay(occurrence, nowMs)) {
+  if (isInProgress(occurrence, nowMs)) {
     return `Now · ${formatDuration(occurrence.endsAtMs - nowMs)} left`;
   }
   return occurrence.date === today

@@ -46,7 +46,7 @@ export const listClassesOnDate = (
     .sort((a, b) => a.startTime.localeCompare(b.startTime));
 };
 
-export const isUnderWay = (
+export const isInProgress = (
   occurrence: ClassOccurrence,
   nowMs: number,
 ): boolean => occurrence.startsAtMs <= nowMs && nowMs < occurrence.endsAtMs;
@@ -56,7 +56,7 @@ export const listCurrentClasses = (
   nowMs: number,
 ): ClassOccurrence[] =>
   listClassesOnDate(timetable, timetable.calendar.getDate(nowMs)).filter(
-    occurrence => isUnderWay(occurrence, nowMs),
+    occurrence => isInProgress(occurrence, nowMs),
   );
 
 /** Returns the next class to start, with any others that start at the same time. */

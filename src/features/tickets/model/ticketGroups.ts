@@ -7,7 +7,7 @@ const getCurrentStatus = (
 ): Ticket['status'] =>
   status === 'valid' && hasEventEnded(event, nowMs) ? 'expired' : status;
 
-/** `upcoming` is soonest first and includes events under way; `past` is latest first. */
+/** `upcoming` is soonest first and includes events in progress; `past` is latest first. */
 export const groupTickets = (tickets: Ticket[], nowMs: number) => {
   const sortedTickets = tickets
     .map(ticket => ({...ticket, status: getCurrentStatus(ticket, nowMs)}))
