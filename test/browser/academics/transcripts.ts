@@ -65,7 +65,7 @@ export const createChoirTerm = (...sessions: Session[]): TermData => ({
   courses: [{code: 'MUS 010', title: 'University Choir', sessions}],
 });
 
-export const LONG_COURSE_TITLE =
+const LONG_COURSE_TITLE =
   'Interdisciplinary Perspectives on Computational Neuroscience and Machine Hearing';
 
 const PAST_TERM_COUNT = 12;
