@@ -35,6 +35,9 @@ export const writeCsv = async (
     quoted_match: /[;\t\r]/,
     cast: {boolean: value => (value ? 'yes' : 'no')},
   });
-  await pipeline(countRows, stringifier, output);
+  // Ending stdout also closes stderr if both are one socket, as under systemd.
+  await pipeline(countRows, stringifier, output, {
+    end: output !== process.stdout,
+  });
   return rowCount;
 };

@@ -1,5 +1,7 @@
+import {exec} from 'node:child_process';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+import {promisify} from 'node:util';
 
 import {parse} from 'csv-parse/sync';
 
@@ -110,6 +112,14 @@ test('attendees writes only CSV to stdout', async () => {
 
   expect(parse(stdout, {columns: true})).toMatchObject([{name: '王小明'}]);
   expect(stderr).toContain('Rows: 1');
+});
+
+test('an export succeeds when stdout and stderr share a socket', async () => {
+  const {stdout} = await promisify(exec)(
+    `npm run --silent admin -- attendees welcome-2027 --project ${project.projectId} 2>&1`,
+  );
+
+  expect(stdout).toContain('Rows: 1');
 });
 
 test('entries --output writes to the file', async () => {
