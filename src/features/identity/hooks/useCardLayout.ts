@@ -37,7 +37,7 @@ const COMPACT_SIZES = {codeSize: 180, portraitWidth: 60, padding: SPACE.sm};
 
 /** Heights are in points at the default text size. */
 const BREAKPOINTS = [
-  {minHeight: 830, layout: TALL_LAYOUT},
+  {minHeight: 820, layout: TALL_LAYOUT},
   {minHeight: 640, layout: MEDIUM_LAYOUT},
   {minHeight: 568, layout: SHORT_LAYOUT},
 ];
