@@ -36,7 +36,7 @@ export const createApiClient = ({
     createRequestIdRegistry(getNowMs);
 
   /** Rejects with a `RefusalError` or a `ConnectionError`. Never queues. */
-  const call = async <Name extends CallableName>(
+  const callFunction = async <Name extends CallableName>(
     name: Name,
     request: RequestOf<Name>,
   ): Promise<ReplyOf<Name>> => {
@@ -64,7 +64,7 @@ export const createApiClient = ({
     }
   };
 
-  return {call};
+  return {callFunction};
 };
 
 export type ApiClient = ReturnType<typeof createApiClient>;

@@ -23,7 +23,7 @@ export const useCallableMutation = <Name extends CallableName>(
     );
 
   return useMutation({
-    mutationFn: (request: RequestOf<Name>) => api.call(name, request),
+    mutationFn: (request: RequestOf<Name>) => api.callFunction(name, request),
     onSuccess: refreshQueries,
     onError: () => {
       void refreshQueries();

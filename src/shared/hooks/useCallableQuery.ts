@@ -41,7 +41,7 @@ const fetchReply = async <Name extends CallableName>(
   request: RequestOf<Name>,
   signal: AbortSignal,
 ): Promise<CachedReply<Name>> => {
-  const reply = await api.call(name, request);
+  const reply = await api.callFunction(name, request);
   const serverTimeMs = getServerTimeMs(reply);
   if (serverTimeMs !== null && !signal.aborted) {
     serverClock.synchronizeTo(serverTimeMs);

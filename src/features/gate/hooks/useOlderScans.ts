@@ -18,7 +18,7 @@ export const useOlderScans = (
     useInfiniteQuery({
       queryKey: [QUERY_NAME, filter, firstCursor],
       queryFn: ({pageParam}) =>
-        api.call('listScans', {filter, cursor: pageParam}),
+        api.callFunction('listScans', {filter, cursor: pageParam}),
       initialPageParam: firstCursor,
       getNextPageParam: page => page.nextCursor,
       enabled: false,

@@ -23,7 +23,7 @@ const attemptScan = ({
   ...request
 } = {}) =>
   api
-    .call('verifyScan', {
+    .callFunction('verifyScan', {
       token: `v1.ticket.${subjectId}.${expiresAt}.signature`,
       gateId: 'gate1',
       ...request,

@@ -85,9 +85,9 @@ test("a late refusal of the previous account's call keeps the next one signed in
     new RefusalError(REFUSALS.signInRequired),
   );
 
-  await expect(previousSession.api.call('getTickets', {})).rejects.toThrow(
-    RefusalError,
-  );
+  await expect(
+    previousSession.api.callFunction('getTickets', {}),
+  ).rejects.toThrow(RefusalError);
 
   expect(manager.getValue().status).toBe('signedIn');
 });
