@@ -85,9 +85,9 @@ test("keeps counting down when the phone's clock jumps by a day", async () => {
   await guest.expectText(COUNTDOWN);
 
   await guest.shiftWallClock(86_400_000);
-  await guest.page.clock.runFor(1000);
+  await advanceTime(campus, guest, {seconds: 11});
 
-  expect(await guest.readText()).toMatch(/New code in [12]\d s/);
+  await guest.expectText(/^New code in 1\d s$/);
 });
 
 test('hides the old code when the page becomes visible again, until a new one arrives', async () => {
