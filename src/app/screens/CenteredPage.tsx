@@ -13,6 +13,8 @@ export const CenteredPage = ({children}: CenteredPageProps) => {
 
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       style={{backgroundColor: colors.page}}
       contentContainerStyle={styles.content}>
       {children}
