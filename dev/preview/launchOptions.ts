@@ -18,10 +18,14 @@ const launchOptionsSchema = z.object({
   cameraStatus: z
     .enum(['undetermined', 'granted', 'denied', 'unavailable'])
     .default('granted'),
-  /** The user's answer to the camera permission prompt. */
-  cameraPromptAnswer: z.enum(['granted', 'denied']).default('granted'),
+  /** The status after the camera permission prompt; `undetermined` is no answer. */
+  cameraPromptAnswer: z
+    .enum(['granted', 'denied', 'undetermined'])
+    .default('granted'),
   clockSkewMs: z.coerce.number().default(0),
   isBrightnessFailing: z.stringbool().default(false),
+  /** Shows what a release build shows without these comma-separated settings. */
+  missingSettings: z.string().optional(),
 });
 
 export type LaunchOptions = z.infer<typeof launchOptionsSchema>;

@@ -1,4 +1,4 @@
-import {LanyardApp} from '@/app';
+import {LanyardApp, SetupRequiredScreen} from '@/app';
 
 import {applyTextScale} from './applyTextScale';
 import {bindDeviceToPage} from './bindDeviceToPage';
@@ -23,9 +23,12 @@ if (options.textScale !== 1) {
 window.device = device;
 window.frameElement?.dispatchEvent(new Event(DEVICE_READY_EVENT));
 
-export const Page = () => (
-  <>
-    <LanyardApp services={services} />
-    <ShareSheet device={device} />
-  </>
-);
+export const Page = () =>
+  options.missingSettings ? (
+    <SetupRequiredScreen missingSettings={options.missingSettings.split(',')} />
+  ) : (
+    <>
+      <LanyardApp services={services} />
+      <ShareSheet device={device} />
+    </>
+  );

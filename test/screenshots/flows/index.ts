@@ -1,4 +1,5 @@
 import {captureAcademicsStates} from './academics';
+import {captureCameraStates} from './camera';
 import {captureCourtsStates} from './courts';
 import {captureManualEntryStates} from './manualEntry';
 import {captureNewStudentStates} from './newStudent';
@@ -21,6 +22,7 @@ export const FLOWS = {
   courts: captureCourtsStates,
   staff: captureStaffStates,
   scanner: captureScannerStates,
+  camera: captureCameraStates,
   'manual-entry': captureManualEntryStates,
   'pass-page': capturePassPageStates,
 };

@@ -16,7 +16,7 @@ export const captureManualEntryStates: Flow = async ({
     await campus.addEvent({title: 'Careers Fair'}),
     {isCancelled: true},
   );
-  const phone = await openScanner(campus, phoneOptions);
+  const {phone} = await openScanner(campus, phoneOptions);
 
   await phone.tap('Manual entry');
   await captureState(phone, 'manual-entry', 'Look up');

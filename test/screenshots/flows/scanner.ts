@@ -18,7 +18,7 @@ export const captureScannerStates: Flow = async ({
   const event = await campus.addEvent({title: LONG_EVENT_TITLE});
   const ticket = await campus.addTicket(student, event);
   const pass = await campus.addPass(student, ticket, ARABIC_GUEST_LABEL);
-  const phone = await openScanner(campus, phoneOptions);
+  const {phone, officer} = await openScanner(campus, phoneOptions);
   await captureState(phone, 'scanner', 'Point at an ID, ticket or pass');
 
   await phone.scanCode(campus.signToken('user', student));
@@ -47,17 +47,15 @@ export const captureScannerStates: Flow = async ({
   await phone.clearCamera();
   await phone.tap('Scan next');
 
+  await officer.update({isSuspended: true});
+  await phone.scanCode(campus.signToken('user', student));
+  await captureState(phone, 'officer-suspended', /^Your own card/);
+  await phone.tap('Scan next');
+
   await phone.hangNetwork();
   await phone.showQrCodeToCamera('not a token');
   await captureState(phone, 'checking', 'Checking…');
   await phone.clearCamera();
   await timeOutPendingCalls(phone);
   await captureState(phone, 'no-connection', 'No connection – cannot verify');
-  await phone.tap('Scan next');
-
-  await phone.setCameraStatus('denied');
-  await captureState(phone, 'camera-denied', 'Camera access is off');
-  await phone.setCameraStatus('unavailable');
-  await phone.setOnline(false);
-  await captureState(phone, 'no-camera-offline', 'No camera found', /^Offline/);
 };

@@ -54,4 +54,10 @@ export const captureSignInStates: Flow = async ({
   await injectRenderError(phone);
   await phone.tap('Scan');
   await captureState(phone, 'recovery', 'Something went wrong');
+
+  const unconfiguredPhone = await openPhone({
+    ...phoneOptions,
+    missingSettings: 'name,timeZone,publicLinks.website,firebase.projectId',
+  });
+  await captureState(unconfiguredPhone, 'setup-required', /^Fill in these/);
 };

@@ -33,7 +33,7 @@ export const openScanner = async (
   await phone.signIn(officer);
   await phone.tap('Gate 1');
   await phone.expectNoText('Where are you scanning?');
-  return phone;
+  return {phone, officer};
 };
 
 export const waitForSkeleton = ({page}: TestPage) =>
