@@ -37,7 +37,7 @@ const loadPassPageAssets = async () => ({
   styles: await readFile(path.join(__dirname, 'passPage.css'), 'utf8'),
 });
 
-// An instance at full load peaks near the default limit of 256 MiB.
+// Twice the default memory, as headroom for the 80 concurrent calls of an instance.
 setGlobalOptions({region, memory: '512MiB', secrets: [signingSecret]});
 
 // Firebase deploys each export as a function of that name.
