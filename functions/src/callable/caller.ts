@@ -19,7 +19,7 @@ export const readAsCaller = async <Named extends References>(
   {store, callerId, signedInAtMs}: CallContext,
   references: Named,
 ): Promise<DocumentsAt<Named> & {caller: Stored<PersonDocument>}> => {
-  const documents = await readDocuments(store.database, {
+  const documents = await readDocuments(store, {
     ...references,
     caller: store.people.doc(callerId),
   });

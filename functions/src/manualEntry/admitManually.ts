@@ -29,7 +29,7 @@ export const admitManually: Handler<'admitManually'> = async (
   }
 
   const checksReference = store.manualChecks.doc(getOfficerDayId(context));
-  const {checks} = await readDocuments(store.database, {
+  const {checks} = await readDocuments(store, {
     checks: checksReference,
   });
   if (!holderId || !checks?.personIds.includes(holderId)) {

@@ -18,7 +18,7 @@ export const getProfile: Handler<'getProfile'> = async context => {
     readQuery(store.links.where('audience', 'in', [caller.role, 'all'])),
     isStudent ? [] : readQuery(store.gates),
     isStudent ? readQuery(store.semesters) : [],
-    isStudent ? readByIds(store.courses, courseIds) : {},
+    isStudent ? readByIds(store, store.courses, courseIds) : {},
   ]);
 
   return {

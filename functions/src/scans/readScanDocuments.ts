@@ -36,7 +36,7 @@ const readTicketSubject = async (
   store: Store,
   ticket: Stored<TicketDocument>,
 ): Promise<TicketSubject | null> => {
-  const {holder, photo, event} = await readDocuments(store.database, {
+  const {holder, photo, event} = await readDocuments(store, {
     holder: store.people.doc(ticket.ownerId),
     photo: store.photos.doc(ticket.ownerId),
     event: store.events.doc(ticket.eventId),
@@ -50,7 +50,7 @@ export const readPassSubject = async (
   store: Store,
   pass: Stored<GuestPassDocument>,
 ): Promise<PassSubject | null> => {
-  const {holder, ticket, event} = await readDocuments(store.database, {
+  const {holder, ticket, event} = await readDocuments(store, {
     holder: store.people.doc(pass.hostId),
     ticket: store.tickets.doc(pass.ticketId),
     event: store.events.doc(pass.eventId),

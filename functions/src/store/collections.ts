@@ -4,6 +4,7 @@ import type {
   Firestore,
 } from 'firebase-admin/firestore';
 
+import {createDocumentLoader} from './createDocumentLoader';
 import type {
   BookingDocument,
   BookingQuotaDocument,
@@ -32,6 +33,7 @@ export const createStore = (database: Firestore) => {
 
   return {
     database,
+    documentLoader: createDocumentLoader(database),
 
     // Keyed by person id, which is also the Firebase Auth uid.
     people: getCollection<PersonDocument>('people'),

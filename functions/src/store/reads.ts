@@ -2,10 +2,11 @@ import type {
   CollectionReference,
   DocumentReference,
   DocumentSnapshot,
-  Firestore,
   Query,
   Timestamp,
 } from 'firebase-admin/firestore';
+
+import type {Store} from './collections';
 
 export type WithId<Document> = Document & {id: string};
 
@@ -36,11 +37,13 @@ const toStored = <Document>(
  * same keys. A null reference and a missing document both give null.
  */
 export const readDocuments = async <Named extends References>(
-  database: Firestore,
+  {documentLoader}: Store,
   references: Named,
 ): Promise<DocumentsAt<Named>> => {
   const targets = Object.values(references).filter(target => target !== null);
-  const snapshots = targets.length > 0 ? await database.getAll(...targets) : [];
+  const snapshots = await Promise.all(
+    targets.map(target => documentLoader.load(target)),
+  );
   const documentsByPath = new Map(
     snapshots.map(snapshot => [snapshot.ref.path, toStored(snapshot)]),
   );
@@ -54,11 +57,12 @@ export const readDocuments = async <Named extends References>(
 
 /** Reads the documents of `collection` with `ids` in one round trip, keyed by id. */
 export const readByIds = <Document extends object>(
+  store: Store,
   collection: CollectionReference<Document>,
   ids: string[],
 ): Promise<Record<string, Stored<Document> | null>> =>
   readDocuments(
-    collection.firestore,
+    store,
     Object.fromEntries(ids.map(id => [id, collection.doc(id)])),
   );
 

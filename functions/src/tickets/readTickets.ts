@@ -18,6 +18,7 @@ export const readTickets = async (
       : ownedTickets,
   );
   const eventsById = await readByIds(
+    store,
     store.events,
     tickets.map(ticket => ticket.eventId),
   );
