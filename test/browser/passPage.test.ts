@@ -52,18 +52,28 @@ test('shows the pass in campus time, on a phone in another time zone', async () 
   );
 });
 
-test('its QR code admits the guest, and the page then says so', async () => {
+test('its QR code admits the guest', async () => {
   const {pass} = await addSharedPass();
-  const {scanText} = await addStaffedGate(campus, 'Gate 2');
+  const {scanText} = await addStaffedGate(campus);
   const guest = await openPage(pass.link, {viewport: SMALL_VIEWPORT});
 
   const verdict = await scanText(await guest.readQrCode());
-  await advanceTime(campus, guest, {seconds: 30});
 
   expect(verdict).toMatchObject({
     result: 'granted',
     guestLabel: 'Grandma Rose',
   });
+});
+
+test('shows the check-in instead of the code, without a reload', async () => {
+  const {pass} = await addSharedPass();
+  const {scanSubject} = await addStaffedGate(campus, 'Gate 2');
+  const guest = await openPage(pass.link);
+  await guest.expectText(COUNTDOWN);
+
+  await scanSubject('guest_pass', pass);
+  await advanceTime(campus, guest, {seconds: 30});
+
   await guest.expectText('Checked in', /^12 June at 10:3\d, Gate 2$/);
   await guest.expectNoText(COUNTDOWN);
 });
@@ -112,23 +122,33 @@ test('hides the old code when the page becomes visible again, until a new one ar
   await guest.readNextQrCode(oldCode);
 });
 
-test('marks a code that expired offline, and renews it when the network returns', async () => {
-  const {pass} = await addSharedPass();
-  const guest = await openPage(pass.link);
-  const oldCode = await guest.readQrCode();
+describe('a code that expired offline', () => {
+  let guest;
+  let oldCode;
 
-  await guest.page.context().setOffline(true);
-  await guest.expectText('You are offline');
-  await advanceTime(campus, guest, {seconds: 61});
-  await guest.expectText('offline – may be refused');
-  expect(await guest.readQrCode()).toBe(oldCode);
+  beforeEach(async () => {
+    const {pass} = await addSharedPass();
+    guest = await openPage(pass.link);
+    oldCode = await guest.readQrCode();
+    await guest.page.context().setOffline(true);
+    await guest.expectText('You are offline');
+    await advanceTime(campus, guest, {seconds: 61});
+  });
 
-  await guest.page.context().setOffline(false);
-  await guest.readNextQrCode(oldCode);
-  await guest.expectNoText(/offline/);
+  test('stays on screen with a warning', async () => {
+    await guest.expectText('offline – may be refused');
+    expect(await guest.readQrCode()).toBe(oldCode);
+  });
+
+  test('is renewed when the network returns', async () => {
+    await guest.page.context().setOffline(false);
+
+    await guest.readNextQrCode(oldCode);
+    await guest.expectNoText(/offline/);
+  });
 });
 
-test('loads nothing from elsewhere, and keeps the secret out of URLs', async () => {
+test('requests only its own URL, without the link secret', async () => {
   const {pass} = await addSharedPass();
   const guest = await openPage('about:blank');
   const requestUrls = new Set();

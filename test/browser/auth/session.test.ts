@@ -73,6 +73,7 @@ test('a sign-out by an administrator holds from the next call', async () => {
 });
 
 test('a corrupt cache is replaced from the server', async () => {
+  await phone.waitUntilStored('getProfile');
   const cacheKeys = Object.keys(await phone.readStorage()).filter(key =>
     key.includes(student.id),
   );

@@ -34,9 +34,14 @@ test('filters the scans by their result', async () => {
   await phone.expectNoText('Granted · Ticket');
 });
 
-test('opens with one page, and loads each older page once on scrolling', async () => {
+test('opens with one page', async () => {
   const {phone} = await openHistory(45);
+
   expect(phone.listCalls('listScans')).toHaveLength(1);
+});
+
+test('loads each older page once on scrolling', async () => {
+  const {phone} = await openHistory(45);
 
   await scrollToText(phone, 'Maya Okafor');
 

@@ -23,11 +23,19 @@ test('admits an ID by student number, and marks the scan as manual', async () =>
   await phone.expectText('Granted · ID · Manual');
 });
 
-test('admits a ticket by card code, and then offers it no more', async () => {
+test('admits a ticket by card code', async () => {
   const {phone} = await openManualEntry();
   await phone.lookUpPerson('C-7741');
+
   await phone.tap('Admit with ticket for Graduation Ceremony');
+
   await phone.expectText('Granted', 'Ticket · Manual', 'Graduation Ceremony');
+});
+
+test('does not offer a ticket that it has admitted', async () => {
+  const {phone} = await openManualEntry();
+  await phone.lookUpPerson('C-7741');
+  await phone.tap(/^Admit with ticket/);
   await phone.tap('Done');
 
   await phone.lookUpPerson('C-7741');

@@ -179,6 +179,7 @@ describe('offline', () => {
     'a cold start %s shows the cached card',
     async (_description, breakNetwork) => {
       const token = await openIdScreen();
+      await phone.waitUntilStored('issueToken');
       await breakNetwork();
 
       await phone.restartApp({initialUrl: 'lanyard://id'});

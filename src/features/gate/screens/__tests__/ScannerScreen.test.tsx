@@ -98,13 +98,20 @@ test('stops the camera while the app is in the background', async () => {
   expect(getViewfinder()).toHaveProp('isActive', false);
 });
 
-test('explains a camera error, and restarts the camera on Try again', async () => {
+test('explains a camera error', async () => {
   await renderScanner();
 
   fireEvent(getViewfinder(), 'error', new Error('camera is in use'));
+
   expect(screen.getByText('The camera stopped')).toBeOnTheScreen();
+});
+
+test('restarts a failed camera on Try again', async () => {
+  await renderScanner();
+  fireEvent(getViewfinder(), 'error', new Error('camera is in use'));
 
   fireEvent.press(screen.getByText('Try again'));
+
   expect(getViewfinder()).toBeOnTheScreen();
 });
 
