@@ -16,11 +16,18 @@ export const FUNCTIONS_PATH = `/${PROJECT_ID}/${campusConfig.firebase.region}`;
 export const serveFunctions = async (
   functions: Record<string, HttpsFunction>,
 ) => {
-  http('router', (request, response) => {
+  const pendingCalls = new Set<unknown>();
+  http('router', async (request, response) => {
     const target = functions[request.path.replace(`${FUNCTIONS_PATH}/`, '')];
-    return target
+    const call = target
       ? target(request as Request, response)
       : response.sendStatus(404);
+    // The promise of a preflight never settles if its connection drops.
+    if (request.method === 'POST') {
+      pendingCalls.add(call);
+    }
+    await call;
+    pendingCalls.delete(call);
   });
   const server = getTestServer('router');
   // On a loaded machine the default of 5 s races with a client reusing the connection.
@@ -34,6 +41,8 @@ export const serveFunctions = async (
     close: async () => {
       server.close().closeAllConnections();
       await once(server, 'close');
+      // A handler outlives its connection, and still needs its database.
+      await Promise.allSettled(pendingCalls);
     },
   };
 };
