@@ -11,6 +11,7 @@ import {
 } from '../callable';
 import {
   isCardActive,
+  readDocuments,
   readQuery,
   toLookupKey,
   upsertIfUnchanged,
@@ -72,14 +73,14 @@ export const lookUpPerson: Handler<'lookUpPerson'> = async (
       : new Refusal('not-found', REFUSALS.personNotFound);
   }
 
-  const [photo, tickets] = await Promise.all([
-    store.photos.doc(person.id).get(),
+  const [{photo}, tickets] = await Promise.all([
+    readDocuments(store, {photo: store.photos.doc(person.id)}),
     readTickets(context, person.id),
     recordLookup(context, checks, [person.id]),
   ]);
   return {
     personId: person.id,
-    card: {...person, photoUrl: photo.data()?.url ?? ''},
+    card: {...person, photoUrl: photo?.url ?? ''},
     isCardActive: isCardActive(person),
     tickets: tickets.filter(({event}) => isEventToday(context, event)),
     remainingLookupCount: LIMITS.maxManualActionsPerDay - lookupCount,

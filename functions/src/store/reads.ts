@@ -40,19 +40,13 @@ export const readDocuments = async <Named extends References>(
   {documentLoader}: Store,
   references: Named,
 ): Promise<DocumentsAt<Named>> => {
-  const targets = Object.values(references).filter(target => target !== null);
-  const snapshots = await Promise.all(
-    targets.map(target => documentLoader.load(target)),
-  );
-  const documentsByPath = new Map(
-    snapshots.map(snapshot => [snapshot.ref.path, toStored(snapshot)]),
-  );
-  return Object.fromEntries(
-    Object.entries(references).map(([key, reference]) => [
+  const entries = await Promise.all(
+    Object.entries(references).map(async ([key, reference]) => [
       key,
-      reference && documentsByPath.get(reference.path),
+      reference && toStored(await documentLoader.load(reference)),
     ]),
-  ) as DocumentsAt<Named>;
+  );
+  return Object.fromEntries(entries) as DocumentsAt<Named>;
 };
 
 /** Reads the documents of `collection` with `ids` in one round trip, keyed by id. */

@@ -8,7 +8,11 @@ import {
   type CallContext,
   type Handler,
 } from '../callable';
-import type {GuestPassDocument, TicketDocument} from '../store';
+import {
+  readDocuments,
+  type GuestPassDocument,
+  type TicketDocument,
+} from '../store';
 import {generateLinkSecret} from './linkSecret';
 import {toGuestPass} from './toGuestPass';
 
@@ -16,7 +20,9 @@ const requireShareable = async (
   {store, nowMs}: CallContext,
   {eventId, isCancelled, activePassCount}: TicketDocument,
 ): Promise<void> => {
-  const event = (await store.events.doc(eventId).get()).data();
+  const {event} = await readDocuments(store, {
+    event: store.events.doc(eventId),
+  });
   if (!event) {
     throw new Refusal('not-found', REFUSALS.ticketNotFound);
   }
