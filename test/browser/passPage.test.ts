@@ -141,6 +141,8 @@ describe('a code that expired offline', () => {
   });
 
   test('is renewed when the network returns', async () => {
+    await guest.expectText('offline – may be refused');
+
     await guest.page.context().setOffline(false);
 
     await guest.readNextQrCode(oldCode);

@@ -12,6 +12,7 @@ describe('offline', () => {
   test('a cold start shows the cached list', async () => {
     const {openDetail} = await createScenario();
     const phone = await openDetail();
+    await phone.readQrCode();
     await phone.waitUntilStored(JSON.stringify(['getTickets', {}]));
 
     await phone.restartApp({isOnline: false, initialUrl: 'lanyard://tickets'});
